@@ -1,0 +1,29 @@
+import type { PostLog } from '@app/lib/models'
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
+import { deleteSet, replaceData } from './sharedActions'
+
+const postsSlice = createSlice({
+  name: 'posts',
+  initialState: [] as PostLog[],
+  reducers: {
+    appendPost: (state, { payload }: PayloadAction<PostLog>) => original(state).concat(payload),
+    insertPost: (state, { payload }: PayloadAction<{ post: PostLog; index: number }>) => {
+      const posts = original(state).slice()
+      posts.splice(payload.index, 0, payload.post)
+      return posts
+    },
+    replacePost: (state, { payload }: PayloadAction<PostLog>) =>
+      original(state).map(post => (post.id === payload.id ? payload : post)),
+    removePost: (state, { payload: postId }: PayloadAction<string>) =>
+      original(state).filter(post => post.id !== postId),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(deleteSet, (state, { payload: setId }) =>
+        original(state).map(post => (post.setId === setId ? { ...post, setId: null } : post)),
+      )
+      .addCase(replaceData, (_state, { payload }) => payload.posts),
+})
+
+export const { appendPost, insertPost, replacePost, removePost } = postsSlice.actions
+export const postsReducer = postsSlice.reducer
