@@ -23,3 +23,7 @@ export const MAX_POST_NUMBER = Number.MAX_SAFE_INTEGER
 export const BYTES_PER_MEGABYTE = 1_000_000
 export const MAX_SET_DOCUMENT_BYTES = 5 * BYTES_PER_MEGABYTE
 export const MAX_BACKUP_BYTES = 100 * BYTES_PER_MEGABYTE
+
+// These two bound imported files, so that a stored value and the manifest stay within their sizes.
+export const MAX_ID_LENGTH = 100
+export const MAX_PLAN_ENTRY_COUNT = 100_000

@@ -37,3 +37,7 @@ export function setLocalDate(timestamp: string, date: string): string {
 export function setLocalTime(timestamp: string, hours: number, minutes: number): string {
   return moment(timestamp).set({ hours, minutes, seconds: 0, milliseconds: 0 }).toISOString()
 }
+
+export function addMonths(date: string, monthCount: number): string {
+  return moment.utc(date, DATE_FORMAT).add(monthCount, 'months').format(DATE_FORMAT)
+}

@@ -54,3 +54,19 @@ export function formatWeekRange(firstDate: string, today: string): string {
   const start = moment.utc(firstDate).format(isOneMonth ? 'D' : 'D MMM')
   return `${start} – ${formatDate(lastDate, isOneMonth ? 'D MMMM' : 'D MMM', today)}`
 }
+
+/** "Used yesterday", "Never used" */
+export function formatLastUse(lastUsedAt: string | undefined, today: string): string {
+  return lastUsedAt ? `Used ${formatRelativeDate(lastUsedAt, today)}` : 'Never used'
+}
+
+/** "January 2027" */
+export function formatMonth(date: string): string {
+  return moment.utc(date).format('MMMM YYYY')
+}
+
+/** Returns the short weekday names, starting with `firstWeekday`. 0 is Sunday. */
+export function getWeekdayNames(firstWeekday: number): string[] {
+  const names = moment.weekdaysShort()
+  return [...names.slice(firstWeekday), ...names.slice(0, firstWeekday)]
+}

@@ -89,3 +89,9 @@ export const EMPTY_APP_DATA: AppData = {
   alwaysKeepTags: [],
   pendingCopy: null,
 }
+
+/** Copies the AppData fields of `source`, which may be the Redux state or a backup file. */
+export function pickAppData(source: AppData): AppData {
+  const { sets, posts, plan, settings, alwaysKeepTags, pendingCopy } = source
+  return { sets, posts, plan, settings, alwaysKeepTags, pendingCopy }
+}

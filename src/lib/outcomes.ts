@@ -1,8 +1,8 @@
 import { OUTCOME_FIELDS, type OutcomeField, type PostLog } from './models'
+import { formatNumber } from './text'
 
 /** `value` is null if no post has the outcome. `postCount` is the number of posts that have it. */
 export type OutcomeAverage = { value: number | null; postCount: number }
-export type OutcomeAverages = Record<OutcomeField, OutcomeAverage>
 
 export const OUTCOME_LABELS: Record<OutcomeField, string> = {
   likes: 'Likes',
@@ -27,11 +27,8 @@ export function averageOutcome(posts: readonly PostLog[], field: OutcomeField): 
   return { value: postCount > 0 ? sum / postCount : null, postCount }
 }
 
-export function averageOutcomes(posts: readonly PostLog[]): OutcomeAverages {
-  return {
-    likes: averageOutcome(posts, 'likes'),
-    comments: averageOutcome(posts, 'comments'),
-    saves: averageOutcome(posts, 'saves'),
-    reach: averageOutcome(posts, 'reach'),
-  }
+/** Keeps one decimal below 100. */
+export function formatAverage({ value }: OutcomeAverage): string {
+  if (value === null) return '—'
+  return formatNumber(value < 100 ? value : Math.round(value))
 }

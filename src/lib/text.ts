@@ -11,6 +11,12 @@ export function truncateCodePoints(text: string, maxLength: number): string {
     .join('')
 }
 
+/** Shortens text that a message quotes. */
+export function abbreviateText(text: string, maxLength = 30): string {
+  const prefix = truncateCodePoints(text, maxLength)
+  return prefix === text ? text : `${prefix}…`
+}
+
 /** Returns the NFC lowercase form of `text`, independent of the locale. `İ` becomes `i`. */
 export function foldCase(text: string): string {
   return text.normalize('NFC').replace(/İ/g, 'i').toLowerCase().normalize('NFC')

@@ -1,0 +1,83 @@
+import Papa from 'papaparse'
+import { getNameKey } from '../setNames'
+import { mapWithProgress, type Task } from '../task'
+import {
+  detectLabeledLayout,
+  detectUnlabeledLayout,
+  type Rows,
+  type TableLayout,
+} from './tableLayout'
+import { DocumentError, type RawDocument, type RawSet } from './types'
+
+const DELIMITERS = ['\t', ';', ',']
+const SAMPLE_LENGTH = 20_000
+
+/** Joins the sets that have the same name, as the rows of a table with one tag a row do. */
+export function groupSetsByName(sets: readonly RawSet[]): RawSet[] {
+  const setsByKey = new Map<string | RawSet, RawSet>()
+  for (const set of sets) {
+    const key = set.name ? getNameKey(set.name) : set
+    const group = setsByKey.get(key)
+    if (group) for (const text of set.tagTexts) group.tagTexts.push(text)
+    else setsByKey.set(key, { ...set, tagTexts: [...set.tagTexts] })
+  }
+  return Array.from(setsByKey.values())
+}
+
+export function splitRows(text: string, delimiter: string): Rows {
+  const config = { delimiter, newline: '\n', skipEmptyLines: 'greedy' } as const
+  return Papa.parse<string[]>(text, config).data.map(row => row.map(cell => cell.trim()))
+}
+
+function joinCells(row: readonly string[]): string {
+  return row.filter(Boolean).join(', ')
+}
+
+export function* readTable(rows: Rows, layout: TableLayout): Task<RawDocument> {
+  if (layout.kind === 'ambiguous') {
+    throw new DocumentError(
+      'It is not clear which cells are names and which are tags. Add a first row “Name, Tags”, or put # before each tag.',
+    )
+  }
+  const header = rows[layout.headerIndex] ?? []
+  const bodyRows = rows.slice(layout.headerIndex + 1)
+  const unusedLines = rows.slice(0, Math.max(layout.headerIndex, 0)).map(joinCells)
+  if (layout.kind === 'setPerColumn') {
+    const sets = header.map((name, index) => ({
+      name,
+      tagTexts: bodyRows.flatMap(row => row[index] || []),
+    }))
+    return { sets: sets.filter(set => set.name || set.tagTexts.length > 0), unusedLines }
+  }
+
+  const sets: RawSet[] = []
+  const headerLine = joinCells(header).toLowerCase()
+  const readRow = (row: string[]): void => {
+    if (
+      row[0]?.toLowerCase() === header[0]?.toLowerCase() &&
+      joinCells(row).toLowerCase() === headerLine
+    )
+      return
+    const tagTexts = row.filter((cell, index) => cell && layout.isTagCell(cell, index))
+    // An empty name cell continues the set above, as a merged spreadsheet cell does.
+    const name = row[layout.nameIndex] || (sets.at(-1)?.name ?? '')
+    if (tagTexts.length > 0) sets.push({ name, tagTexts, notes: row[layout.notesIndex] })
+    else unusedLines.push(joinCells(row))
+  }
+  yield* mapWithProgress(bodyRows, readRow, [0, 0.3])
+  return { sets: groupSetsByName(sets), unusedLines }
+}
+
+/** Reads CSV or TSV. Returns null if no delimiter makes `text` a table of sets. */
+export function* readDelimitedDocument(text: string): Task<RawDocument | null> {
+  const sampleEnd = text.indexOf('\n', SAMPLE_LENGTH)
+  const sample = sampleEnd === -1 ? text : text.slice(0, sampleEnd)
+  const samples = DELIMITERS.map(delimiter => ({ delimiter, rows: splitRows(sample, delimiter) }))
+  for (const detectLayout of [detectLabeledLayout, detectUnlabeledLayout]) {
+    for (const { delimiter, rows } of samples) {
+      const layout = detectLayout(rows)
+      if (layout) return yield* readTable(splitRows(text, delimiter), layout)
+    }
+  }
+  return null
+}
