@@ -1,10 +1,10 @@
 import { MAX_POST_COUNT } from '@app/constants/limits'
 import type { PostLog } from '@app/lib/models'
+import type { PostContent } from '@app/lib/postForm'
 import isEqual from 'lodash/isEqual'
 import { appendPost, insertPost, removePost, replacePost } from './postsSlice'
 import type { AppThunk, RootState } from './rootReducer'
 
-export type PostContent = Omit<PostLog, 'id' | 'updatedAt'>
 export type DeletedPost = { post: PostLog; index: number }
 
 function clearMissingSetId<T extends PostContent>(post: T, { sets }: RootState): T {

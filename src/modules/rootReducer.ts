@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit'
 import { alwaysKeepReducer } from './alwaysKeepSlice'
 import { pendingCopyReducer } from './pendingCopySlice'
+import type { CommitQueue } from './persistence/CommitQueue'
 import { planReducer } from './planSlice'
 import { postsReducer } from './postsSlice'
 import { saveStatusReducer } from './saveStatusSlice'
@@ -24,6 +25,6 @@ export const rootReducer = combineReducers({
 })
 
 export type RootState = ReturnType<typeof rootReducer>
-export type ThunkServices = { device: Device }
+export type ThunkServices = { device: Device; commitQueue: CommitQueue }
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>
