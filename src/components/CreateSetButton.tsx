@@ -1,0 +1,7 @@
+import { useSetActions } from '@app/hooks/useSetActions'
+import type { ReactElement } from 'react'
+import { Button } from './Button'
+
+export function CreateSetButton(): ReactElement {
+  return <Button icon="plus" label="Create set" onPress={useSetActions().openNewSet} />
+}

@@ -1,0 +1,31 @@
+import { ICONS } from '@app/constants/icons'
+import type { ReactElement } from 'react'
+import { Button } from './Button'
+import { TextPromptDialog } from './TextPromptDialog'
+
+type Props = { onExport: () => void; onErase: () => void; onClose: () => void }
+
+const CONFIRMATION_WORD = 'ERASE'
+
+function validateConfirmation(text: string): string | null {
+  return text.trim().toUpperCase() === CONFIRMATION_WORD
+    ? null
+    : `Type ${CONFIRMATION_WORD} to go on.`
+}
+
+export function EraseDialog({ onExport, onErase, onClose }: Props): ReactElement {
+  return (
+    <TextPromptDialog
+      title="Erase all data?"
+      message="Every set, post, plan and setting on this phone will be gone for good."
+      fieldLabel={`Type ${CONFIRMATION_WORD} to confirm`}
+      confirmLabel="Erase"
+      isDestructive
+      validate={validateConfirmation}
+      onConfirm={onErase}
+      onClose={onClose}
+    >
+      <Button mode="tonal" icon={ICONS.export} label="Export first" onPress={onExport} />
+    </TextPromptDialog>
+  )
+}

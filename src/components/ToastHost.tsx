@@ -1,0 +1,69 @@
+import {
+  BOTTOM_BAR_HEIGHT,
+  CARD_RADIUS,
+  MAX_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+} from '@app/constants/layout'
+import { useContentPadding } from '@app/hooks/useContentPadding'
+import { ToastContext, type ShowToast, type ToastAction } from '@app/hooks/useToast'
+import { BOLD_FONT } from '@app/theme'
+import uniqueId from 'lodash/uniqueId'
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Snackbar } from 'react-native-paper'
+
+type Toast = { key: string; message: string; action?: ToastAction }
+
+const MIN_DURATION_MS = 3_000
+const ACTION_DURATION_MS = 8_000
+const READING_MS_PER_CHARACTER = 80
+
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null)
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+  const paddingHorizontal = useContentPadding()
+  const showToast = useCallback<ShowToast>((message, action) => {
+    setToast({ key: uniqueId(), message, action })
+    AccessibilityInfo.announceForAccessibility(message)
+  }, [])
+
+  // An action may show another toast, which the dismissal of its own must not remove.
+  const dismissToast = (): void => setToast(current => (current === toast ? null : current))
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.key}
+          visible
+          duration={
+            toast.action
+              ? ACTION_DURATION_MS
+              : Math.max(MIN_DURATION_MS, toast.message.length * READING_MS_PER_CHARACTER)
+          }
+          onDismiss={dismissToast}
+          action={
+            toast.action && {
+              ...toast.action,
+              labelStyle: styles.actionLabel,
+              contentStyle: styles.action,
+            }
+          }
+          accessibilityLiveRegion="none"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          wrapperStyle={{ bottom: BOTTOM_BAR_HEIGHT + keyboardHeight, paddingHorizontal }}
+          style={styles.snackbar}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  snackbar: { borderRadius: CARD_RADIUS, marginHorizontal: 0 },
+  action: { minHeight: MIN_TOUCH_SIZE },
+  actionLabel: { fontFamily: BOLD_FONT },
+})

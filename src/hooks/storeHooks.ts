@@ -1,0 +1,7 @@
+import type { AppDispatch, RootState } from '@app/modules/rootReducer'
+import type { Store } from '@reduxjs/toolkit'
+import { useDispatch, useSelector, useStore } from 'react-redux'
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>()
+export const useAppSelector = useSelector.withTypes<RootState>()
+export const useAppStore = useStore.withTypes<Store<RootState>>()
