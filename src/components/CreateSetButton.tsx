@@ -3,5 +3,6 @@ import type { ReactElement } from 'react'
 import { Button } from './Button'
 
 export function CreateSetButton(): ReactElement {
-  return <Button icon="plus" label="Create set" onPress={useSetActions().openNewSet} />
+  const { openNewSet } = useSetActions()
+  return <Button icon="plus" label="Create set" onPress={() => openNewSet()} />
 }

@@ -3,17 +3,22 @@ import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { TextPromptDialog } from './TextPromptDialog'
 
-type Props = { onExport: () => void; onErase: () => void; onClose: () => void }
+type Props = {
+  isExporting: boolean
+  onExport: () => void
+  onErase: () => void
+  onClose: () => void
+}
 
 const CONFIRMATION_WORD = 'ERASE'
 
-function validateConfirmation(text: string): string | null {
-  return text.trim().toUpperCase() === CONFIRMATION_WORD
-    ? null
-    : `Type ${CONFIRMATION_WORD} to go on.`
-}
-
-export function EraseDialog({ onExport, onErase, onClose }: Props): ReactElement {
+export function EraseDialog({ isExporting, onExport, onErase, onClose }: Props): ReactElement {
+  const validateConfirmation = (text: string): string | null => {
+    if (isExporting) return 'Wait for the export to finish.'
+    return text.trim().toUpperCase() === CONFIRMATION_WORD
+      ? null
+      : `Type ${CONFIRMATION_WORD} to go on.`
+  }
   return (
     <TextPromptDialog
       title="Erase all data?"
@@ -25,7 +30,13 @@ export function EraseDialog({ onExport, onErase, onClose }: Props): ReactElement
       onConfirm={onErase}
       onClose={onClose}
     >
-      <Button mode="tonal" icon={ICONS.export} label="Export first" onPress={onExport} />
+      <Button
+        mode="tonal"
+        icon={ICONS.export}
+        label={isExporting ? 'Exporting…' : 'Export first'}
+        disabled={isExporting}
+        onPress={onExport}
+      />
     </TextPromptDialog>
   )
 }

@@ -39,7 +39,7 @@ export function useCopyTags(): { copyWithToast: CopyHandler; copyWithLogOffer: C
           buttons: [
             {
               label: 'Log this post now',
-              onPress: () => navigation.navigate('LogPost', { draft }),
+              onPress: () => navigation.navigate('LogPost', { draft, logsPendingCopy: true }),
             },
           ],
           cancelLabel: 'Later',

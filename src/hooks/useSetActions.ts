@@ -1,6 +1,6 @@
 import { MAX_SET_COUNT } from '@app/constants/limits'
 import { SET_LIMIT_MESSAGE } from '@app/constants/messages'
-import type { TagSet } from '@app/lib/models'
+import type { SpelledTags, TagSet } from '@app/lib/models'
 import { formatCount } from '@app/lib/text'
 import type { RootState } from '@app/modules/rootReducer'
 import { duplicateSet } from '@app/modules/setThunks'
@@ -13,7 +13,7 @@ import { useActionSheet } from './useActionSheet'
 import { useToast } from './useToast'
 
 export type SetActions = {
-  openNewSet: () => void
+  openNewSet: (draft?: SpelledTags & { name: string }) => void
   toggleFlag: (set: TagSet, flag: 'pinned' | 'favorite') => void
   duplicate: (set: TagSet) => void
   confirmDelete: (set: TagSet, onDeleted?: () => void) => void
@@ -37,9 +37,9 @@ export function useSetActions(): SetActions {
 
   return useMemo(
     () => ({
-      openNewSet() {
+      openNewSet(draft) {
         if (store.getState().sets.length >= MAX_SET_COUNT) showToast(SET_LIMIT_MESSAGE)
-        else navigation.navigate('SetEditor')
+        else navigation.navigate('SetEditor', { draft })
       },
       toggleFlag: (set, flag) => dispatch(toggleSetFlag({ setId: set.id, flag })),
       duplicate(set) {

@@ -70,3 +70,8 @@ export function getWeekdayNames(firstWeekday: number): string[] {
   const names = moment.weekdaysShort()
   return [...names.slice(firstWeekday), ...names.slice(0, firstWeekday)]
 }
+
+/** "Fri 8 Jan" */
+export function formatCompactDate(date: string, today: string): string {
+  return formatDate(date, 'ddd D MMM', today)
+}

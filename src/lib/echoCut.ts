@@ -36,3 +36,19 @@ export function computeEchoCut(
   )
   return { carriedTags, leftoverTags, windowPosts }
 }
+
+/** Returns the largest window below `windowSize` that leaves a tag, or null if none does. */
+export function findSmallerWindow(
+  candidateTags: readonly string[],
+  posts: readonly PostLog[],
+  windowSize: number,
+): number | null {
+  const remainingTags = new Set(candidateTags)
+  const exhaustingIndex = sortNewestFirst(posts)
+    .slice(0, windowSize)
+    .findIndex(post => {
+      for (const tag of post.tags) remainingTags.delete(tag)
+      return remainingTags.size === 0
+    })
+  return exhaustingIndex > 0 ? exhaustingIndex : null
+}

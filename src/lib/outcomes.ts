@@ -32,3 +32,15 @@ export function formatAverage({ value }: OutcomeAverage): string {
   if (value === null) return '—'
   return formatNumber(value < 100 ? value : Math.round(value))
 }
+
+/** Returns the next older post without outcomes or, after the oldest, the newest such post. */
+export function findNextPostWithoutOutcomes(
+  postsNewestFirst: readonly PostLog[],
+  postId: string,
+): PostLog | undefined {
+  const postIndex = postsNewestFirst.findIndex(post => post.id === postId)
+  return (
+    postsNewestFirst.find((post, index) => index > postIndex && !hasOutcomes(post)) ??
+    postsNewestFirst.find((post, index) => index < postIndex && !hasOutcomes(post))
+  )
+}

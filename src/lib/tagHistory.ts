@@ -1,5 +1,5 @@
 import { normalizeQuery } from './librarySearch'
-import type { OutcomeField, PostLog, TagSet } from './models'
+import type { OutcomeField, PostLog, SpelledTags, Spellings, TagSet } from './models'
 import { averageOutcome } from './outcomes'
 import { getLastPostedAt } from './usage'
 
@@ -57,4 +57,10 @@ export function sortTagUsages(
 export function searchTagUsages(usages: readonly TagUsage[], query: string): TagUsage[] {
   const searchTerm = normalizeQuery(query)
   return usages.filter(({ tag }) => tag.includes(searchTerm))
+}
+
+/** Returns the spellings of the first set, or else the newest post, that has capitals for the tag. */
+export function findSpellings({ tag, sets, posts }: TagUsage): Spellings | undefined {
+  const hasSpelling = (record: SpelledTags): boolean => record.spellings?.[tag] !== undefined
+  return (sets.find(hasSpelling) ?? posts.find(hasSpelling))?.spellings
 }

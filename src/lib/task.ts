@@ -46,3 +46,14 @@ export function* mapWithProgress<Item, Result>(
   }
   return results
 }
+
+/** Runs `task` as one step of a larger task, with its progress between `start` and `end`. */
+export function* scaleProgress<Result>(
+  task: Task<Result>,
+  [start, end]: readonly [number, number],
+): Task<Result> {
+  for (let step = task.next(); ; step = task.next()) {
+    if (step.done) return step.value
+    yield start + (end - start) * step.value
+  }
+}

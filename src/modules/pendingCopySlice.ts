@@ -13,11 +13,9 @@ const pendingCopySlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      // A post with the same set or the same tags is the copy being logged.
-      .addCase(appendPost, (state, { payload: post }) => {
-        if (!state) return state
-        const hasSameSet = post.setId !== null && post.setId === state.setId
-        return hasSameSet || xor(post.tags, state.tags).length === 0 ? null : state
+      .addCase(appendPost, (state, { payload: { post, logsPendingCopy } }) => {
+        const hasCopiedTags = state !== null && xor(post.tags, state.tags).length === 0
+        return logsPendingCopy || hasCopiedTags ? null : state
       })
       .addCase(deleteSet, (state, { payload: setId }) => {
         if (state?.setId === setId) state.setId = null

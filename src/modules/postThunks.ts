@@ -12,16 +12,12 @@ function clearMissingSetId<T extends PostContent>(post: T, { sets }: RootState):
 }
 
 /** Returns false and logs nothing if the history already has MAX_POST_COUNT posts. */
-export function logPost(content: PostContent): AppThunk<boolean> {
+export function logPost(content: PostContent, { logsPendingCopy = false } = {}): AppThunk<boolean> {
   return (dispatch, getState, { device }) => {
     if (getState().posts.length >= MAX_POST_COUNT) return false
-    dispatch(
-      appendPost({
-        ...clearMissingSetId(content, getState()),
-        id: device.createId(),
-        updatedAt: device.getCurrentTime().toISOString(),
-      }),
-    )
+    const updatedAt = device.getCurrentTime().toISOString()
+    const post = { ...clearMissingSetId(content, getState()), id: device.createId(), updatedAt }
+    dispatch(appendPost({ post, logsPendingCopy }))
     return true
   }
 }

@@ -6,7 +6,8 @@ const postsSlice = createSlice({
   name: 'posts',
   initialState: [] as PostLog[],
   reducers: {
-    appendPost: (state, { payload }: PayloadAction<PostLog>) => original(state).concat(payload),
+    appendPost: (state, { payload }: PayloadAction<{ post: PostLog; logsPendingCopy: boolean }>) =>
+      original(state).concat(payload.post),
     insertPost: (state, { payload }: PayloadAction<{ post: PostLog; index: number }>) => {
       const posts = original(state).slice()
       posts.splice(payload.index, 0, payload.post)

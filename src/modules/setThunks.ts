@@ -3,7 +3,10 @@ import type { SpelledTags, TagSet } from '@app/lib/models'
 import { createUniqueName, getNameKey, getNameKeys } from '@app/lib/setNames'
 import { attachSpellings, replaceTags } from '@app/lib/spellings'
 import isEqual from 'lodash/isEqual'
+import union from 'lodash/union'
+import without from 'lodash/without'
 import type { AppThunk } from './rootReducer'
+import { selectSet } from './selectors'
 import { insertSets, replaceSet } from './setsSlice'
 import { replaceTagInSets } from './sharedActions'
 
@@ -61,17 +64,21 @@ export function duplicateSet(set: TagSet): AppThunk<TagSet | null> {
   }
 }
 
-/** Removes `tag` from the set, or appends it. Returns 'full' if there is no room to append. */
-export function toggleTagInSet(setId: string, tag: string): AppThunk<'added' | 'removed' | 'full'> {
+/** Appends `tag` unless the set has it. Returns false if the set is missing or has no room. */
+export function addTagToSet(setId: string, tag: string): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const set = getState().sets.find(({ id }) => id === setId)
-    if (!set) throw new Error(`toggleTagInSet: no set has setId ${setId}`)
-    const hasTag = set.tags.includes(tag)
-    if (!hasTag && set.tags.length >= MAX_TAGS_PER_SET) return 'full'
-
-    const tags = hasTag ? set.tags.filter(item => item !== tag) : [...set.tags, tag]
+    const set = selectSet(getState(), setId)
+    const tags = union(set?.tags, [tag])
+    if (!set || tags.length > MAX_TAGS_PER_SET) return false
     dispatch(editSet(setId, { ...set, tags }))
-    return hasTag ? 'removed' : 'added'
+    return true
+  }
+}
+
+export function removeTagFromSet(setId: string, tag: string): AppThunk {
+  return (dispatch, getState) => {
+    const set = selectSet(getState(), setId)
+    if (set) dispatch(editSet(setId, { ...set, tags: without(set.tags, tag) }))
   }
 }
 

@@ -1,3 +1,4 @@
+import type { ImportMode } from '@app/lib/backup/importPlan'
 import { EMPTY_APP_DATA, type AppData } from '@app/lib/models'
 import type { AppThunk } from './rootReducer'
 import { reportSaveResult } from './saveStatusSlice'
@@ -9,6 +10,15 @@ export function saveData(data?: AppData): AppThunk<Promise<boolean>> {
     const hasFailed = !(await commitQueue.commit(data))
     if (hasFailed !== getState().saveStatus.hasFailed) dispatch(reportSaveResult({ hasFailed }))
     return !hasFailed
+  }
+}
+
+/** Applies the data of an ImportPlan. Resolves to whether it was saved. */
+export function importBackup(data: AppData, mode: ImportMode): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    // "Export first" changes the settings after the plan was made.
+    dispatch(replaceData(mode === 'merge' ? { ...data, settings: getState().settings } : data))
+    return dispatch(saveData())
   }
 }
 

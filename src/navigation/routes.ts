@@ -22,8 +22,8 @@ export type StackRoutes = {
   SetDetail: { setId: string }
   EchoCut: { setId: string }
   QuickPick: { setIds: string[] }
-  /** `postId` edits a post. `draft` prefills a new one. */
-  LogPost: { postId?: string; draft?: Partial<PostContent> } | undefined
+  /** `postId` edits a post. `draft` prefills a new one, from the latest copy if `logsPendingCopy`. */
+  LogPost: { postId?: string; draft?: Partial<PostContent>; logsPendingCopy?: boolean } | undefined
   TagDetail: { tag: string }
   PlanDay: { date: string }
   Audit: { setId?: string }
