@@ -59,5 +59,7 @@ export async function createAppStore(device: Device): Promise<AppStore> {
       void persistor.flush()
     })
   })
+  // Finishes an erase that was interrupted before its clear.
+  if (snapshot.manifest.isClearPending) void store.dispatch(saveData())
   return store
 }

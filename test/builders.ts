@@ -1,4 +1,5 @@
 import { EMPTY_APP_DATA } from '@app/lib/models'
+import omit from 'lodash/omit'
 import uniqueId from 'lodash/uniqueId'
 
 /** Wednesday 13 January 2027 at noon, local time: the initial time of the fake device. */
@@ -54,4 +55,13 @@ export function buildPlanEntry(overrides = {}) {
 /** `settings` may be partial. */
 export function buildAppData({ settings = {}, ...overrides } = {}) {
   return { ...EMPTY_APP_DATA, settings: { ...EMPTY_APP_DATA.settings, ...settings }, ...overrides }
+}
+
+export function buildTags(tagCount: number, prefix = 'tag') {
+  return Array.from({ length: tagCount }, (_, index) => `#${prefix}${index}`)
+}
+
+/** The fields that Log Post supplies. */
+export function buildPostContent(overrides = {}) {
+  return omit(buildPost(overrides), 'id', 'updatedAt')
 }

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup'
+import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
 
 // Libraries with native code are replaced by the mocks that they ship.
@@ -14,3 +15,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   __esModule: true,
 }))
+
+// A console error, such as a crash caught by the error boundary, fails its test. Tests run on real
+// timers, so an update from a library's own timer may land outside act() at any moment.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation((...values) => {
+    const message = format(...values)
+    if (!message.includes('not wrapped in act')) throw new Error(message)
+  })
+})

@@ -2,7 +2,7 @@ import { MAX_TEXT_SCALE } from '@app/constants/layout'
 import { useColors } from '@app/hooks/useColors'
 import { TEXT_STYLES, type ColorName } from '@app/theme'
 import type { ReactElement, ReactNode } from 'react'
-import type { TextProps } from 'react-native'
+import { StyleSheet, type TextProps } from 'react-native'
 import { Text } from 'react-native-paper'
 
 export type TextVariant = keyof typeof TEXT_STYLES
@@ -17,8 +17,11 @@ export function AppText({ variant = 'body', color, style, ...props }: Props): Re
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[colorName] }, style]}
+      style={[styles.text, TEXT_STYLES[variant], { color: colors[colorName] }, style]}
       {...props}
     />
   )
 }
+
+// Lets a 100-character tag wrap inside a row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } })

@@ -39,6 +39,7 @@ export function Button({
   const smallStyle = fill ? styles.small : styles.smallText
   return (
     <Touchable
+      aria-label={label}
       style={[
         styles.button,
         isSmall && smallStyle,

@@ -27,17 +27,18 @@ export function InvalidTokenList({ invalidTokens, onCorrect }: Props): ReactElem
       {distinctTokens.slice(0, rowCount).map(invalidToken => {
         const correction = onCorrect && suggestCorrection(invalidToken)
         return (
-          <Row key={invalidToken.token} wraps style={styles.row}>
-            <TagChip tone="invalid" label={abbreviateText(invalidToken.token)} />
-            <AppText variant="secondary" style={styles.reason}>
-              {INVALID_REASON_LABELS[invalidToken.reason]}
-            </AppText>
+          <Row key={invalidToken.token}>
+            <Row isFlexible wraps style={styles.description}>
+              <TagChip tone="invalid" label={abbreviateText(invalidToken.token)} />
+              <AppText variant="secondary">{INVALID_REASON_LABELS[invalidToken.reason]}</AppText>
+            </Row>
             {correction ? (
               <Button
                 isSmall
                 mode="text"
                 label={`Use ${abbreviateText(correction)}`}
                 onPress={() => onCorrect(invalidToken, correction)}
+                style={styles.correction}
               />
             ) : null}
           </Row>
@@ -55,4 +56,7 @@ export function InvalidTokenList({ invalidTokens, onCorrect }: Props): ReactElem
   )
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 2 }, reason: { flexGrow: 1 } })
+const styles = StyleSheet.create({
+  description: { rowGap: 2 },
+  correction: { maxWidth: '50%', alignSelf: 'flex-start', marginTop: -6 },
+})

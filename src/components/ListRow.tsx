@@ -43,7 +43,11 @@ export function ListRow({
     </>
   )
   return pressProps.onPress ? (
-    <Touchable style={styles.row} {...pressProps}>
+    <Touchable
+      aria-label={[title, subtitle].filter(Boolean).join(', ')}
+      style={styles.row}
+      {...pressProps}
+    >
       {content}
     </Touchable>
   ) : (

@@ -10,7 +10,7 @@ import { Icon } from './Icon'
 import { Column, Row } from './Stack'
 
 const TONES = {
-  info: { fill: 'primaryContainer', content: 'onPrimaryContainer', icon: 'information-outline' },
+  info: { fill: 'surface', content: 'onPrimaryContainer', icon: 'information-outline' },
   warning: { fill: 'warningContainer', content: 'onWarningContainer', icon: 'information-outline' },
   error: { fill: 'carriedContainer', content: 'onCarriedContainer', icon: 'alert-circle-outline' },
 } satisfies Record<string, { fill: ColorName; content: ColorName; icon: IconName }>

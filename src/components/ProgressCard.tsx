@@ -1,6 +1,6 @@
-import { useColors } from '@app/hooks/useColors'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
 import { AppText } from './AppText'
 import { Card } from './Card'
 import { Row } from './Stack'
@@ -9,7 +9,6 @@ import { Row } from './Stack'
 type Props = { label: string; progress: number; children?: ReactNode }
 
 export function ProgressCard({ label, progress, children }: Props): ReactElement {
-  const colors = useColors()
   const percent = Math.round(progress * 100)
   return (
     <Card>
@@ -17,16 +16,8 @@ export function ProgressCard({ label, progress, children }: Props): ReactElement
         <AppText style={styles.label}>{label}</AppText>
         <AppText variant="secondary">{percent}%</AppText>
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: colors.outlineVariant }]}
-      >
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+      <View>
+        <ProgressBar aria-label={label} progress={progress} style={styles.bar} />
       </View>
       {children}
     </Card>

@@ -5,7 +5,7 @@ import { ListRow } from './ListRow'
 
 type Props = { title: string; subtitle: string; isOn: boolean; onToggle: () => void }
 
-/** The whole row is the switch, so it is one control for touch and for screen readers. */
+/** The whole row is the switch. Paper's Switch would be a second control, under 44 points high. */
 export function SwitchRow({ isOn, onToggle, ...props }: Props): ReactElement {
   const colors = useColors()
   const indicator = (

@@ -42,7 +42,7 @@ export function TagChipButton({
   ...props
 }: Props & TouchableProps): ReactElement {
   return (
-    <Touchable style={[styles.button, style]} {...props}>
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <TagChip label={label} tone={tone} icon={icon} />
     </Touchable>
   )

@@ -39,6 +39,7 @@ export function TextField({
   useAnnouncement(errorMessage)
 
   const accentColor = errorMessage ? 'error' : isFocused ? 'primary' : undefined
+  const isVacant = !isFocused && !props.value && !props.placeholder
   const labelHeight = LABEL_TOP + TEXT_STYLES.caption.lineHeight * textScale
   const minHeight =
     labelHeight + (lineCount ?? 1) * TEXT_STYLES.body.lineHeight * textScale + PADDING
@@ -67,8 +68,18 @@ export function TextField({
           {...props}
         />
         {/* The label lies over the input, so that the whole frame focuses it. */}
-        <View aria-hidden style={[styles.label, { backgroundColor: colors.surface }]}>
-          <AppText variant="caption" color={accentColor} numberOfLines={1}>
+        <View
+          aria-hidden
+          style={[
+            styles.label,
+            isVacant ? styles.vacantLabel : { backgroundColor: colors.surface },
+          ]}
+        >
+          <AppText
+            variant={isVacant ? 'body' : 'caption'}
+            color={accentColor ?? 'onSurfaceVariant'}
+            numberOfLines={1}
+          >
             {label}
           </AppText>
         </View>
@@ -91,6 +102,7 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     maxHeight: MAX_HEIGHT,
   },
+  vacantLabel: { top: 9 },
   multiline: { textAlignVertical: 'top', lineHeight: TEXT_STYLES.body.lineHeight },
   label: {
     position: 'absolute',

@@ -51,6 +51,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
           <Touchable
             key={key}
             role="tab"
+            aria-label={name}
             aria-selected={isFocused}
             onPress={openTab}
             style={styles.tab}

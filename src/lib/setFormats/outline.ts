@@ -101,8 +101,8 @@ function* readMarkdownTable(lines: readonly string[]): Task<RawDocument> {
 export function* readOutlineDocument(text: string): Task<RawDocument> {
   const lines = text.trim().split('\n')
   const documentHasHashtags = hasHashtag(text)
-  // The only heading of a document, on its first line, is its title and not the best name.
-  const hasTitleHeading = lines[0]?.startsWith('# ') && !/\n#{1,6} /.test(text)
+  // A top-level heading that is the only heading is the document's title, and not the best name.
+  const hasTitleHeading = text.match(/^#{1,6} /gm)?.join() === '# '
   const builder = new OutlineBuilder()
   for (let index = 0; index < lines.length; index++) {
     const tableLines = getTableLines(lines, index)
@@ -113,7 +113,7 @@ export function* readOutlineDocument(text: string): Task<RawDocument> {
     }
     const source = (lines[index] ?? '').trim()
     const line = classifyLine(source, documentHasHashtags)
-    const isTitle = index === 0 && hasTitleHeading && line.kind === 'text'
+    const isTitle = hasTitleHeading && line.kind === 'text' && line.style === 'heading'
     builder.addLine(isTitle ? { ...line, style: 'remark' } : line, source)
     yield (0.3 * index) / lines.length
   }

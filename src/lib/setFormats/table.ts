@@ -24,9 +24,17 @@ export function groupSetsByName(sets: readonly RawSet[]): RawSet[] {
   return Array.from(setsByKey.values())
 }
 
-export function splitRows(text: string, delimiter: string): Rows {
+export function splitRows(text: string, delimiter: string, { checksQuotes = false } = {}): Rows {
   const config = { delimiter, newline: '\n', skipEmptyLines: 'greedy' } as const
-  return Papa.parse<string[]>(text, config).data.map(row => row.map(cell => cell.trim()))
+  const { data, errors } = Papa.parse<string[]>(text, config)
+  // The cell would swallow every row after it.
+  const quoteError = errors.find(error => error.code === 'MissingQuotes')
+  if (checksQuotes && quoteError) {
+    throw new DocumentError(
+      `A quotation mark in row ${(quoteError.row ?? 0) + 1} is never closed. Close or remove it.`,
+    )
+  }
+  return data.map(row => row.map(cell => cell.trim()))
 }
 
 function joinCells(row: readonly string[]): string {
@@ -76,7 +84,8 @@ export function* readDelimitedDocument(text: string): Task<RawDocument | null> {
   for (const detectLayout of [detectLabeledLayout, detectUnlabeledLayout]) {
     for (const { delimiter, rows } of samples) {
       const layout = detectLayout(rows)
-      if (layout) return yield* readTable(splitRows(text, delimiter), layout)
+      if (layout)
+        return yield* readTable(splitRows(text, delimiter, { checksQuotes: true }), layout)
     }
   }
   return null

@@ -82,6 +82,7 @@ export function AuditScreen({ navigation, route }: StackProps<'Audit'>): ReactEl
         getKey={overlap => overlap.set.id}
         renderRow={overlap => (
           <SetNameRow
+            aria-label={`Compare with ${overlap.set.name}, ${getSimilarityPercent(overlap)}% overlap`}
             title={overlap.set.name}
             subtitle={`${formatCount(overlap.sharedCount, 'shared tag')} · Tap to compare`}
             trailing={<AppText variant="statistic">{getSimilarityPercent(overlap)}%</AppText>}

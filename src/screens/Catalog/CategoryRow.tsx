@@ -53,7 +53,7 @@ export function CategoryRow({
         titleVariant="title"
         trailing={
           <Row gap={10}>
-            <AppText variant="secondary">{tags.length}</AppText>
+            {tags.length > 0 && <AppText variant="secondary">{tags.length}</AppText>}
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
           </Row>
         }

@@ -14,12 +14,13 @@ import type { TagSet } from '@app/lib/models'
 import { formatCount } from '@app/lib/text'
 import { selectPlanByDate } from '@app/modules/selectors'
 import { useNavigation } from '@react-navigation/native'
-import { memo, type ReactElement } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 const SHOWN_SET_COUNT = 5
+const MAX_INLINE_NOTE_LENGTH = 40
 
-function PlannedSetRow({ set }: { set: TagSet }): ReactElement {
+function PlannedSetRow({ set, children }: { set: TagSet; children: ReactNode }): ReactElement {
   const navigation = useNavigation()
   const { copyWithToast } = useCopyTags()
   const echoCutLabel = `Echo Cut today’s set ${set.name}`
@@ -27,13 +28,14 @@ function PlannedSetRow({ set }: { set: TagSet }): ReactElement {
   return (
     <Row gap={6}>
       <Touchable
-        aria-label={`Open today’s set ${set.name}`}
+        accessibilityHint="Opens today’s set"
         onPress={() => navigation.navigate('SetDetail', { setId: set.id })}
         style={styles.name}
       >
         <AppText variant="title" color="primary" numberOfLines={2}>
           {set.name}
         </AppText>
+        {children}
       </Touchable>
       <IconButton
         isTonal
@@ -66,13 +68,22 @@ export const TodayCard = memo(function TodayCard({
   const entry = useAppSelector(state => selectPlanByDate(state).get(today))
   const sets = useSets(entry?.setIds ?? [])
   if (sets.length === 0 && !entry?.note) return null
+
+  const note = entry?.note ? (
+    <AppText variant="secondary" numberOfLines={3}>
+      {entry.note}
+    </AppText>
+  ) : null
+  const hasInlineNote = sets.length === 1 && (entry?.note.length ?? 0) <= MAX_INLINE_NOTE_LENGTH
   return (
     <Card style={styles.card}>
       <AppText variant="overline" role="heading">
         Today · {formatLongDate(today, today)}
       </AppText>
       {sets.slice(0, SHOWN_SET_COUNT).map(set => (
-        <PlannedSetRow key={set.id} set={set} />
+        <PlannedSetRow key={set.id} set={set}>
+          {hasInlineNote && note}
+        </PlannedSetRow>
       ))}
       {sets.length > SHOWN_SET_COUNT && (
         <Button
@@ -82,7 +93,7 @@ export const TodayCard = memo(function TodayCard({
           onPress={() => navigation.navigate('PlanDay', { date: today })}
         />
       )}
-      {entry?.note ? <AppText variant="secondary">{entry.note}</AppText> : null}
+      {!hasInlineNote && note}
     </Card>
   )
 })

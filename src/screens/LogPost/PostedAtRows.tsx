@@ -5,7 +5,9 @@ import { useClock } from '@app/hooks/useClock'
 import { getLocalDate, setLocalDate, setLocalTime } from '@app/lib/calendar'
 import { formatDayHeading, formatTime } from '@app/lib/dateFormat'
 import { useState, type ReactElement } from 'react'
-import { TimePickerModal } from 'react-native-paper-dates'
+import { en, registerTranslation, TimePickerModal } from 'react-native-paper-dates'
+
+registerTranslation('en', en)
 
 type Props = { postedAt: string; onChange: (postedAt: string) => void }
 

@@ -1,3 +1,4 @@
+import { AppText } from '@app/components/AppText'
 import { Card } from '@app/components/Card'
 import { CreateSetButton } from '@app/components/CreateSetButton'
 import { FormField } from '@app/components/FormField'
@@ -5,8 +6,8 @@ import { FormScreen } from '@app/components/Screen'
 import { SearchField } from '@app/components/SearchField'
 import { SectionHeader } from '@app/components/SectionHeader'
 import { SetOptionList } from '@app/components/SetOptionList'
-import { Row } from '@app/components/Stack'
 import { TagChipButton } from '@app/components/TagChip'
+import { CHIP_GAP, MIN_TOUCH_SIZE } from '@app/constants/layout'
 import { MAX_PLAN_NOTE_LENGTH } from '@app/constants/limits'
 import { useAppDispatch, useAppSelector } from '@app/hooks/storeHooks'
 import { useClock } from '@app/hooks/useClock'
@@ -23,6 +24,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import xor from 'lodash/xor'
 import { useState, type ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
+import { ScrollView, StyleSheet } from 'react-native'
 import * as z from 'zod/mini'
 
 const planDaySchema = z.object({
@@ -60,21 +62,27 @@ export function PlanDayScreen({ navigation, route }: StackProps<'PlanDay'>): Rea
     })
   const header = (
     <>
-      <Card>
+      <Card style={styles.card}>
         <FormField control={control} name="note" label="Note for the day" lineCount={1} />
-        {chosenSets.length > 0 && (
-          <Row wraps>
-            {chosenSets.map(set => (
-              <TagChipButton
-                key={set.id}
-                label={abbreviateText(set.name)}
-                icon="close"
-                aria-label={`Remove ${set.name}`}
-                onPress={() => toggleSet(set.id)}
-              />
-            ))}
-          </Row>
-        )}
+        {/* One line of fixed height, so that choosing a set does not move the rows below. */}
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chosenSets}
+        >
+          {chosenSets.length === 0 && (
+            <AppText color="onSurfaceVariant">No sets for this day yet</AppText>
+          )}
+          {chosenSets.map(set => (
+            <TagChipButton
+              key={set.id}
+              label={abbreviateText(set.name)}
+              icon="close"
+              aria-label={`Remove ${set.name}`}
+              onPress={() => toggleSet(set.id)}
+            />
+          ))}
+        </ScrollView>
       </Card>
       <SectionHeader title="Sets" detail={`${chosenSets.length} chosen`} />
     </>
@@ -97,3 +105,8 @@ export function PlanDayScreen({ navigation, route }: StackProps<'PlanDay'>): Rea
     </FormScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: 6 },
+  chosenSets: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: CHIP_GAP },
+})

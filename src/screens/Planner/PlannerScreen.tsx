@@ -18,7 +18,7 @@ import { getLoggedSetIdsByDate } from '@app/lib/plan'
 import { formatCount } from '@app/lib/text'
 import { copyPreviousWeek } from '@app/modules/planThunks'
 import { selectPosts } from '@app/modules/selectors'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { PlannerDayRow } from './PlannerDayRow'
 
@@ -34,10 +34,7 @@ export function PlannerScreen(): ReactElement {
   const [isPickingWeek, setIsPickingWeek] = useState(false)
   const weekDates = getWeekDates(chosenDate ?? today, firstWeekday)
   const [firstDate = today] = weekDates
-  const loggedSetIdsByDate = useMemo(
-    () => getLoggedSetIdsByDate(posts, firstDate, 7),
-    [posts, firstDate],
-  )
+  const loggedSetIdsByDate = getLoggedSetIdsByDate(posts, firstDate, weekDates.length)
   const weekdayNames = getWeekdayNames(firstWeekday)
   const weekRange = formatWeekRange(firstDate, today)
 

@@ -65,9 +65,13 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
     const average = averageOutcome(posts, shownField)
     const details = [
       posts.length > 0 ? formatCount(posts.length, 'post') : 'Never posted',
-      lastPostedAt && `last ${formatRelativeDate(lastPostedAt, today)}`,
+      lastPostedAt && `latest ${formatRelativeDate(lastPostedAt, today)}`,
       `in ${formatCount(sets.length, 'set')}`,
     ]
+    const label = spellTag(tag, findSpellings(usage))
+    const spokenAverage =
+      average.value !== null &&
+      `average ${shownField} ${formatAverage(average)} over ${formatCount(average.postCount, 'post')}`
     const averageSummary = (
       <Column style={styles.average}>
         <AppText variant="label">{formatAverage(average)}</AppText>
@@ -77,7 +81,8 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
     )
     return (
       <ListRow
-        title={spellTag(tag, findSpellings(usage))}
+        aria-label={[label, ...details, spokenAverage].filter(Boolean).join(', ')}
+        title={label}
         titleVariant="label"
         titleColor="primary"
         subtitle={details.filter(Boolean).join(' · ')}

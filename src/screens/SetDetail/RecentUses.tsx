@@ -25,7 +25,7 @@ export function RecentUses({ setId, posts, clock }: Props): ReactElement {
       <SectionHeader
         title="Recent uses"
         action={
-          posts.length > 0 && (
+          posts.length > SHOWN_POST_COUNT && (
             <Button
               isSmall
               mode="text"

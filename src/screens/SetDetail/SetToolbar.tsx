@@ -41,6 +41,7 @@ export function SetToolbar({ set }: { set: TagSet }): ReactElement {
       {tools.map(({ label, icon, onPress }) => (
         <Touchable
           key={label}
+          aria-label={label}
           onPress={onPress}
           style={[styles.tool, isCompact && styles.compactTool]}
         >

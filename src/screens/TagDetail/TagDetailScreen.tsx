@@ -47,7 +47,7 @@ export function TagDetailScreen({ navigation, route }: StackProps<'TagDetail'>):
   const lastPostedAt = getLastPostedAt(posts, now)
   const usageParts = [
     posts.length > 0 ? `Posted ${formatCount(posts.length, 'time')}` : 'Never posted',
-    lastPostedAt && `last ${formatRelativeDate(lastPostedAt, today)}`,
+    lastPostedAt && `most recently ${formatRelativeDate(lastPostedAt, today)}`,
   ]
 
   const header = (
@@ -57,7 +57,7 @@ export function TagDetailScreen({ navigation, route }: StackProps<'TagDetail'>):
           <AppText variant="headline" color="primary">
             {label}
           </AppText>
-          <AppText variant="secondary">{usageParts.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="secondary">{usageParts.filter(Boolean).join(', ')}</AppText>
         </Column>
         {posts.length > 0 && (
           <>

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+import { App } from '../App'
+import { createPreviewDevice } from './previewDevice'
+
+void createPreviewDevice(new URLSearchParams(location.search)).then(device => {
+  performance.mark('preview-seeded')
+  registerRootComponent(() => createElement(App, { device }))
+})
