@@ -4,7 +4,7 @@ import which from 'which'
 const PREVIEW_ORIGIN = 'http://127.0.0.1:8090'
 
 export default defineConfig({
-  testDir: 'e2e',
+  testMatch: ['e2e/*.spec.ts', 'benchmarks/*.spec.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -4,6 +4,5 @@ import { App } from '../App'
 import { createPreviewDevice } from './previewDevice'
 
 void createPreviewDevice(new URLSearchParams(location.search)).then(device => {
-  performance.mark('preview-seeded')
   registerRootComponent(() => createElement(App, { device }))
 })

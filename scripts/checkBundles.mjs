@@ -20,6 +20,7 @@ runExpo([
   '--source-maps',
   '--output-dir',
   OUTPUT_DIRECTORY,
+  ...(hasHermesCompiler ? [] : ['--no-bytecode']),
 ])
 
 const { fileMetadata } = JSON.parse(

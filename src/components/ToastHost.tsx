@@ -5,12 +5,12 @@ import {
   MIN_TOUCH_SIZE,
 } from '@app/constants/layout'
 import { useContentPadding } from '@app/hooks/useContentPadding'
+import { useKeyboardHeight } from '@app/hooks/useKeyboardHeight'
 import { ToastContext, type ShowToast, type ToastAction } from '@app/hooks/useToast'
 import { BOLD_FONT } from '@app/theme'
 import uniqueId from 'lodash/uniqueId'
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 
 type Toast = { key: string; message: string; action?: ToastAction }
@@ -21,7 +21,7 @@ const READING_MS_PER_CHARACTER = 80
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null)
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const paddingHorizontal = useContentPadding()
   const showToast = useCallback<ShowToast>((message, action) => {
     setToast({ key: uniqueId(), message, action })

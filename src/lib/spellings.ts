@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty'
 import type { Separator, SpelledTags, Spellings } from './models'
 
 /** Pairs `tags` with their spellings. The first of `sources` that has a spelling supplies it. */
@@ -5,12 +6,17 @@ export function attachSpellings(
   tags: string[],
   sources: readonly Pick<SpelledTags, 'spellings'>[],
 ): SpelledTags {
-  const spellings: Spellings = {}
-  for (const tag of tags) {
-    const spelling = sources.find(source => source.spellings?.[tag])?.spellings?.[tag]
-    if (spelling && spelling !== tag) spellings[tag] = spelling
+  const knownSpellings: Spellings = Object.assign(
+    {},
+    ...sources.map(source => source.spellings).reverse(),
+  )
+  if (isEmpty(knownSpellings)) return { tags }
+  const spelledTags = tags.filter(tag => spellTag(tag, knownSpellings) !== tag)
+  if (spelledTags.length === 0) return { tags }
+  return {
+    tags,
+    spellings: Object.fromEntries(spelledTags.map(tag => [tag, spellTag(tag, knownSpellings)])),
   }
-  return Object.keys(spellings).length > 0 ? { tags, spellings } : { tags }
 }
 
 /** Returns `record` with the tags and spellings of `replacement`. */
@@ -26,4 +32,9 @@ export function spellTag(tag: string, spellings?: Spellings): string {
 
 export function joinTags(tags: readonly string[], separator: Separator): string {
   return tags.join(separator === 'newline' ? '\n' : ' ')
+}
+
+/** Returns the spellings of the first of `records` that has capitals for `tag`. */
+export function findSpellings(tag: string, records: readonly SpelledTags[]): Spellings | undefined {
+  return records.find(record => record.spellings?.[tag])?.spellings
 }

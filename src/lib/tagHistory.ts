@@ -1,24 +1,30 @@
 import { normalizeQuery } from './librarySearch'
-import type { OutcomeField, PostLog, SpelledTags, Spellings, TagSet } from './models'
+import type { OutcomeField, PostLog, TagSet } from './models'
 import { averageOutcome } from './outcomes'
 import { getLastPostedAt } from './usage'
 
 /** `posts` is newest first. */
-export type TagUsage = { tag: string; posts: readonly PostLog[]; sets: readonly TagSet[] }
+export type TagUsage = { tag: string; posts: PostLog[]; setCount: number }
 
 export type TagOrder = 'postCount' | 'lastPosted' | 'name' | OutcomeField
 
-/** Lists every tag that is in a post or a set. */
+/** Lists every tag that is in a post or a set.  */
 export function listTagUsages(
-  postsByTag: ReadonlyMap<string, PostLog[]>,
-  setsByTag: ReadonlyMap<string, TagSet[]>,
+  postsNewestFirst: readonly PostLog[],
+  sets: readonly TagSet[],
 ): TagUsage[] {
-  const usages: TagUsage[] = []
-  postsByTag.forEach((posts, tag) => usages.push({ tag, posts, sets: setsByTag.get(tag) ?? [] }))
-  setsByTag.forEach((sets, tag) => {
-    if (!postsByTag.has(tag)) usages.push({ tag, posts: [], sets })
-  })
-  return usages
+  const usagesByTag = new Map<string, TagUsage>()
+  const addUsage = (tag: string): TagUsage => {
+    const usage = { tag, posts: [], setCount: 0 }
+    usagesByTag.set(tag, usage)
+    return usage
+  }
+  for (const post of postsNewestFirst) {
+    post.tags.forEach(tag => (usagesByTag.get(tag) ?? addUsage(tag)).posts.push(post))
+  }
+  for (const set of sets)
+    set.tags.forEach(tag => (usagesByTag.get(tag) ?? addUsage(tag)).setCount++)
+  return Array.from(usagesByTag.values())
 }
 
 function getSortValue(
@@ -57,10 +63,4 @@ export function sortTagUsages(
 export function searchTagUsages(usages: readonly TagUsage[], query: string): TagUsage[] {
   const searchTerm = normalizeQuery(query)
   return usages.filter(({ tag }) => tag.includes(searchTerm))
-}
-
-/** Returns the spellings of the first set, or else the newest post, that has capitals for the tag. */
-export function findSpellings({ tag, sets, posts }: TagUsage): Spellings | undefined {
-  const hasSpelling = (record: SpelledTags): boolean => record.spellings?.[tag] !== undefined
-  return (sets.find(hasSpelling) ?? posts.find(hasSpelling))?.spellings
 }

@@ -13,19 +13,6 @@ export function getLastUsedBySetId(posts: readonly PostLog[], now: string): Map<
   return lastUsedBySetId
 }
 
-/** Maps each tag to the records that contain it, in the order of `records`. */
-export function groupByTag<T extends { tags: string[] }>(records: readonly T[]): Map<string, T[]> {
-  const recordsByTag = new Map<string, T[]>()
-  for (const record of records) {
-    for (const tag of record.tags) {
-      const group = recordsByTag.get(tag)
-      if (group) group.push(record)
-      else recordsByTag.set(tag, [record])
-    }
-  }
-  return recordsByTag
-}
-
 /** Returns the latest `postedAt` that is not after the timestamp `now`. */
 export function getLastPostedAt(
   postsNewestFirst: readonly PostLog[],

@@ -4,7 +4,7 @@ import type { PlanEntry, PostLog, Settings, TagSet } from '@app/lib/models'
 import { listPlatforms } from '@app/lib/postFilter'
 import { sortNewestFirst } from '@app/lib/postOrder'
 import { listTagUsages } from '@app/lib/tagHistory'
-import { groupByTag, listSetUsages } from '@app/lib/usage'
+import { listSetUsages } from '@app/lib/usage'
 import { createSelector } from '@reduxjs/toolkit'
 import type { RootState } from './rootReducer'
 
@@ -38,9 +38,7 @@ export const selectPlanByDate = createSelector(
   plan => new Map(plan.map(entry => [entry.date, entry])),
 )
 
-export const selectPostsByTag = createSelector([selectPostsNewestFirst], posts => groupByTag(posts))
-export const selectSetsByTag = createSelector([selectSets], sets => groupByTag(sets))
-export const selectTagUsages = createSelector([selectPostsByTag, selectSetsByTag], listTagUsages)
+export const selectTagUsages = createSelector([selectPostsNewestFirst, selectSets], listTagUsages)
 
 /** Each set that has posts, the most used first. Its `posts` are newest first. */
 export const selectSetUsages = createSelector([selectSets, selectPostsNewestFirst], listSetUsages)

@@ -1,6 +1,6 @@
 import type { TagSet } from '@app/lib/models'
 import { replaceTags } from '@app/lib/spellings'
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit'
 import uniq from 'lodash/uniq'
 import { deleteSet, replaceData, replaceTagInSets } from './sharedActions'
 
@@ -9,7 +9,8 @@ const setsSlice = createSlice({
   name: 'sets',
   initialState: [] as TagSet[],
   reducers: {
-    insertSets: (state, { payload }: PayloadAction<TagSet[]>) => original(state).concat(payload),
+    insertSets: (state, { payload }: PayloadAction<TagSet[]>) =>
+      original(state).concat(payload.map(set => freeze(set))),
     replaceSet: (state, { payload }: PayloadAction<TagSet>) =>
       original(state).map(set => (set.id === payload.id ? payload : set)),
     toggleSetFlag: (

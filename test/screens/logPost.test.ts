@@ -86,10 +86,18 @@ test('the date picker keeps the time of day', async () => {
 
 test('the time picker keeps the date', async () => {
   const device = await openLogUse()
-  await pressInOrder('Time: 12:00', 'toggle keyboard')
+  await pressInOrder('Time: 12:00', 'Type the time')
   await fireEvent.changeText(screen.getByDisplayValue('00'), '45')
   await press('Set time')
   expect((await savePost(device)).postedAt).toBe(new Date(2027, 0, 13, 12, 45).toISOString())
+})
+
+test('hour 24 is the start of the same date', async () => {
+  const device = await openLogUse()
+  await pressInOrder('Time: 12:00', 'Type the time')
+  await fireEvent.changeText(screen.getByDisplayValue('12'), '24')
+  await press('Set time')
+  expect((await savePost(device)).postedAt).toBe(new Date(2027, 0, 13).toISOString())
 })
 
 test('a future date is marked', async () => {

@@ -31,8 +31,8 @@ class OutlineBuilder {
 
   addTable(table: RawDocument): void {
     this.discardPendingLines()
-    this.document.sets = this.document.sets.concat(table.sets)
-    this.document.unusedLines = this.document.unusedLines.concat(table.unusedLines)
+    for (const set of table.sets) this.document.sets.push(set)
+    for (const line of table.unusedLines) this.document.unusedLines.push(line)
   }
 
   discardPendingLines(usedLine?: PendingLine): void {

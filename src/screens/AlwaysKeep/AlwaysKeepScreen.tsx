@@ -9,7 +9,7 @@ import { ICONS } from '@app/constants/icons'
 import { useAppSelector } from '@app/hooks/storeHooks'
 import { useAlwaysKeepToggle } from '@app/hooks/useAlwaysKeepToggle'
 import { useTagSpeller } from '@app/hooks/useTagSpeller'
-import { findSpellings } from '@app/lib/tagHistory'
+import { findSpellings } from '@app/lib/spellings'
 import { selectAlwaysKeepTags, selectSets } from '@app/modules/selectors'
 import type { StackProps } from '@app/navigation/routes'
 import type { ReactElement } from 'react'
@@ -22,7 +22,7 @@ export function AlwaysKeepScreen({ navigation }: StackProps<'AlwaysKeep'>): Reac
   const toggleAlwaysKeep = useAlwaysKeepToggle()
 
   const renderRow = (tag: string): ReactElement => {
-    const label = spellTag(tag, findSpellings({ tag, sets, posts: [] }))
+    const label = spellTag(tag, findSpellings(tag, sets))
     return (
       <ListRow
         title={label}

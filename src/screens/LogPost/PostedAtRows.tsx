@@ -5,9 +5,7 @@ import { useClock } from '@app/hooks/useClock'
 import { getLocalDate, setLocalDate, setLocalTime } from '@app/lib/calendar'
 import { formatDayHeading, formatTime } from '@app/lib/dateFormat'
 import { useState, type ReactElement } from 'react'
-import { en, registerTranslation, TimePickerModal } from 'react-native-paper-dates'
-
-registerTranslation('en', en)
+import { TimeDialog } from './TimeDialog'
 
 type Props = { postedAt: string; onChange: (postedAt: string) => void }
 
@@ -43,7 +41,7 @@ export function DateRow({ postedAt, onChange }: Props): ReactElement {
 export function TimeRow({ postedAt, onChange }: Props): ReactElement {
   const { uses24HourClock } = useClock()
   const [isPicking, setIsPicking] = useState(false)
-  const time = new Date(postedAt)
+
   const timeText = formatTime(postedAt, uses24HourClock)
   return (
     <>
@@ -54,19 +52,11 @@ export function TimeRow({ postedAt, onChange }: Props): ReactElement {
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <TimePickerModal
-          visible
-          label="Time posted"
-          confirmLabel="Set time"
-          locale="en"
-          use24HourClock={uses24HourClock}
-          hours={time.getHours()}
-          minutes={time.getMinutes()}
-          onDismiss={() => setIsPicking(false)}
-          onConfirm={({ hours, minutes }) => {
-            setIsPicking(false)
-            onChange(setLocalTime(postedAt, hours, minutes))
-          }}
+        <TimeDialog
+          initialTime={new Date(postedAt)}
+          uses24HourClock={uses24HourClock}
+          onSelect={(hours, minutes) => onChange(setLocalTime(postedAt, hours, minutes))}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </>

@@ -12,16 +12,11 @@ import { useTagSpeller } from '@app/hooks/useTagSpeller'
 import { formatRelativeDate } from '@app/lib/dateFormat'
 import { OUTCOME_FIELDS } from '@app/lib/models'
 import { averageOutcome, formatAverage } from '@app/lib/outcomes'
-import {
-  findSpellings,
-  searchTagUsages,
-  sortTagUsages,
-  type TagOrder,
-  type TagUsage,
-} from '@app/lib/tagHistory'
+import { findSpellings } from '@app/lib/spellings'
+import { searchTagUsages, sortTagUsages, type TagOrder, type TagUsage } from '@app/lib/tagHistory'
 import { formatCount } from '@app/lib/text'
 import { getLastPostedAt } from '@app/lib/usage'
-import { selectTagUsages } from '@app/modules/selectors'
+import { selectSets, selectTagUsages } from '@app/modules/selectors'
 import { useNavigation } from '@react-navigation/native'
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -42,6 +37,7 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
   const showActionSheet = useActionSheet()
   const spellTag = useTagSpeller()
   const { now, today } = useClock()
+  const sets = useAppSelector(selectSets)
   const allUsages = useAppSelector(selectTagUsages)
   const [order, setOrder] = useState<TagOrder>('postCount')
   const [typedQuery, setTypedQuery] = useState('')
@@ -59,16 +55,15 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
         onPress: () => setOrder(option),
       })),
     })
-  const renderRow = (usage: TagUsage): ReactElement => {
-    const { tag, posts, sets } = usage
+  const renderRow = ({ tag, posts, setCount }: TagUsage): ReactElement => {
     const lastPostedAt = getLastPostedAt(posts, now)
     const average = averageOutcome(posts, shownField)
     const details = [
       posts.length > 0 ? formatCount(posts.length, 'post') : 'Never posted',
       lastPostedAt && `latest ${formatRelativeDate(lastPostedAt, today)}`,
-      `in ${formatCount(sets.length, 'set')}`,
+      `in ${formatCount(setCount, 'set')}`,
     ]
-    const label = spellTag(tag, findSpellings(usage))
+    const label = spellTag(tag, findSpellings(tag, sets) ?? findSpellings(tag, posts))
     const spokenAverage =
       average.value !== null &&
       `average ${shownField} ${formatAverage(average)} over ${formatCount(average.postCount, 'post')}`

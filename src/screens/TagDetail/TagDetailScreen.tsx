@@ -15,11 +15,11 @@ import { useAlwaysKeepToggle } from '@app/hooks/useAlwaysKeepToggle'
 import { useClock } from '@app/hooks/useClock'
 import { useTagSpeller } from '@app/hooks/useTagSpeller'
 import { formatRelativeDate } from '@app/lib/dateFormat'
-import { findSpellings } from '@app/lib/tagHistory'
+import { findSpellings } from '@app/lib/spellings'
 import { INVALID_REASON_LABELS, parseTags } from '@app/lib/tagParser'
 import { formatCount } from '@app/lib/text'
 import { getLastPostedAt } from '@app/lib/usage'
-import { selectPostsByTag, selectSetsByTag } from '@app/modules/selectors'
+import { selectSortedSets, selectTagUsages } from '@app/modules/selectors'
 import type { StackProps } from '@app/navigation/routes'
 import { useState, type ReactElement } from 'react'
 import { useTagReplacement } from './useTagReplacement'
@@ -37,13 +37,13 @@ function validateSingleTag(text: string): string | null {
 export function TagDetailScreen({ navigation, route }: StackProps<'TagDetail'>): ReactElement {
   const { tag } = route.params
   const { now, today } = useClock()
-  const posts = useAppSelector(state => selectPostsByTag(state).get(tag)) ?? []
-  const sets = useAppSelector(state => selectSetsByTag(state).get(tag)) ?? []
+  const posts = useAppSelector(selectTagUsages).find(usage => usage.tag === tag)?.posts ?? []
+  const sets = useAppSelector(selectSortedSets).filter(set => set.tags.includes(tag))
   const isAlwaysKept = useAppSelector(state => state.alwaysKeepTags.includes(tag))
   const toggleAlwaysKeep = useAlwaysKeepToggle()
   const { confirmRename, confirmRemoval } = useTagReplacement(tag, sets.length)
   const [isRenaming, setIsRenaming] = useState(false)
-  const label = useTagSpeller()(tag, findSpellings({ tag, posts, sets }))
+  const label = useTagSpeller()(tag, findSpellings(tag, sets) ?? findSpellings(tag, posts))
   const lastPostedAt = getLastPostedAt(posts, now)
   const usageParts = [
     posts.length > 0 ? `Posted ${formatCount(posts.length, 'time')}` : 'Never posted',
