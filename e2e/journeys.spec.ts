@@ -3,7 +3,7 @@ import range from 'lodash/range'
 import { readFile } from 'node:fs/promises'
 import { test, type Preview } from './support/Preview'
 
-/** The list starts a drag after a press of 200 ms. */
+/** Longer than the press that starts a drag. */
 const HOLD_TIME_MS = 400
 
 async function dragTag(preview: Preview, tag: string, targetTag: string) {

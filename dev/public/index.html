@@ -25,6 +25,11 @@
       textarea {
         field-sizing: content;
       }
+      /* On a phone, a covered screen keeps its size. At size zero, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

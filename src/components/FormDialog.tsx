@@ -1,7 +1,7 @@
 import { useKeyboardHeight } from '@app/hooks/useKeyboardHeight'
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Dialog, Portal } from 'react-native-paper'
+import { Dialog } from 'react-native-paper'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { Column, Row } from './Stack'
@@ -18,7 +18,11 @@ type Props = {
   children: ReactNode
 }
 
-/** A dialog with Cancel and a confirmation. It stays above the keyboard, and is open while mounted. */
+/**
+ * A dialog with Cancel and a confirmation, which stays above the keyboard. Render it in a Portal,
+ * with the state of its fields inside: a value passed in through a Portal arrives one render late,
+ * which moves the cursor of a native text field.
+ */
 export function FormDialog({
   title,
   confirmLabel,
@@ -31,30 +35,28 @@ export function FormDialog({
 }: Props): ReactElement {
   const marginBottom = useKeyboardHeight()
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose} style={[styles.dialog, { maxWidth, marginBottom }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          style={styles.scrollView}
-        >
-          <AppText variant="headline" role="heading">
-            {title}
-          </AppText>
-          {children}
-          <Row wraps gap={0} style={styles.actions}>
-            {extraAction}
-            <Column isFlexible />
-            <Button mode="text" label="Cancel" onPress={onClose} />
-            <Button
-              mode={isDestructive ? 'destructive' : 'filled'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-          </Row>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <Dialog visible onDismiss={onClose} style={[styles.dialog, { maxWidth, marginBottom }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        style={styles.scrollView}
+      >
+        <AppText variant="headline" role="heading">
+          {title}
+        </AppText>
+        {children}
+        <Row wraps gap={0} style={styles.actions}>
+          {extraAction}
+          <Column isFlexible />
+          <Button mode="text" label="Cancel" onPress={onClose} />
+          <Button
+            mode={isDestructive ? 'destructive' : 'filled'}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+        </Row>
+      </ScrollView>
+    </Dialog>
   )
 }
 

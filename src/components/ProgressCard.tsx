@@ -25,3 +25,8 @@ export function ProgressCard({ label, progress, children }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({ label: { flex: 1 }, bar: { height: 8, borderRadius: 4 } })
+
+/** Shows nothing while `progress` is null, when no export is running. */
+export function ExportProgressCard({ progress }: { progress: number | null }): ReactElement | null {
+  return progress === null ? null : <ProgressCard label="Preparing your file" progress={progress} />
+}

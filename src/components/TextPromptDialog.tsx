@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { Portal } from 'react-native-paper'
 import { AppText } from './AppText'
 import { FormDialog } from './FormDialog'
 import { TAG_INPUT_PROPS, TextField } from './TextField'
@@ -18,8 +19,7 @@ type Props = {
   children?: ReactNode
 }
 
-/** Asks for one line of text. It is open while it is mounted. */
-export function TextPromptDialog({
+function TextPrompt({
   title,
   message,
   fieldLabel,
@@ -63,5 +63,14 @@ export function TextPromptDialog({
         errorMessage={hasSubmitted ? errorMessage : null}
       />
     </FormDialog>
+  )
+}
+
+/** Asks for one line of text. It is open while it is mounted. */
+export function TextPromptDialog(props: Props): ReactElement {
+  return (
+    <Portal>
+      <TextPrompt {...props} />
+    </Portal>
   )
 }

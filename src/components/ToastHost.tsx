@@ -6,10 +6,10 @@ import {
 } from '@app/constants/layout'
 import { useContentPadding } from '@app/hooks/useContentPadding'
 import { useKeyboardHeight } from '@app/hooks/useKeyboardHeight'
-import { ToastContext, type ShowToast, type ToastAction } from '@app/hooks/useToast'
+import { ToastContext, type ToastAction, type ToastControls } from '@app/hooks/useToast'
 import { BOLD_FONT } from '@app/theme'
 import uniqueId from 'lodash/uniqueId'
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
@@ -23,15 +23,21 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null)
   const keyboardHeight = useKeyboardHeight()
   const paddingHorizontal = useContentPadding()
-  const showToast = useCallback<ShowToast>((message, action) => {
-    setToast({ key: uniqueId(), message, action })
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [])
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast(message, action) {
+        setToast({ key: uniqueId(), message, action })
+        AccessibilityInfo.announceForAccessibility(message)
+      },
+      withdrawAction: action => setToast(current => (current?.action === action ? null : current)),
+    }),
+    [],
+  )
 
   // An action may show another toast, which the dismissal of its own must not remove.
   const dismissToast = (): void => setToast(current => (current === toast ? null : current))
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <Snackbar

@@ -1,4 +1,4 @@
-// Installs crypto.getRandomValues, which uuid needs. In Expo Go it uses the expo-crypto module.
+// Installs crypto.getRandomValues, which uuid needs. In Expo Go it uses the built-in ExpoCrypto.
 import 'react-native-get-random-values'
 
 import { setStringAsync } from 'expo-clipboard'

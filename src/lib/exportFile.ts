@@ -20,7 +20,7 @@ import { SCHEMA_VERSION, type AppData, type PlanEntry, type PostLog, type TagSet
 import { getNameKey } from './setNames'
 import { mapWithProgress, runTask, type Task } from './task'
 
-export type ExportFile = AppData & { schemaVersion: number; exportedAt: string }
+type ExportFile = AppData & { schemaVersion: number; exportedAt: string }
 
 /** `fieldPath` is empty if the file as a whole is invalid. `message` is for the user. */
 export type ExportFileResult =

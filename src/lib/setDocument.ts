@@ -22,6 +22,8 @@ export type SetDocument = {
   errorMessage?: string
 }
 
+const CODE_FENCE = /^[ \t]*(?:```|~~~)\w*[ \t]*$/gm
+
 /** Up to 100 words, so that parsing can be suspended inside a very long line. */
 const TEXT_FRAGMENT = /\S+(?:\s+\S+){0,99}/g
 
@@ -46,7 +48,10 @@ function* parseRawSet(rawSet: RawSet, defaultName: string, progress: number): Ta
 }
 
 function* readRawDocument(source: string): Task<RawDocument> {
-  const text = source.replace(/^\uFEFF/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n')
+  const text = source
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(CODE_FENCE, '')
   const document =
     readJsonDocument(text) ??
     (yield* readDelimitedDocument(text)) ??

@@ -25,6 +25,6 @@ export const rootReducer = combineReducers({
 })
 
 export type RootState = ReturnType<typeof rootReducer>
-export type ThunkServices = { device: Device; commitQueue: CommitQueue }
+type ThunkServices = { device: Device; commitQueue: CommitQueue }
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>

@@ -10,7 +10,7 @@ import type { RootState } from './rootReducer'
 
 export const selectSets = (state: RootState): TagSet[] => state.sets
 export const selectPosts = (state: RootState): PostLog[] => state.posts
-export const selectPlan = (state: RootState): PlanEntry[] => state.plan
+const selectPlan = (state: RootState): PlanEntry[] => state.plan
 export const selectSettings = (state: RootState): Settings => state.settings
 export const selectAlwaysKeepTags = (state: RootState): string[] => state.alwaysKeepTags
 

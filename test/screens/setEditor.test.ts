@@ -141,6 +141,12 @@ test('Undo returns a deleted tag to its index', async () => {
   expect(getShownTags()).toEqual(['#a', '#b', '#c'])
 })
 
+test('Undo is no longer offered once the Editor has closed', async () => {
+  await openExistingSet(['#a', '#b'])
+  await pressInOrder('Delete #a', 'Save')
+  expectNoText('Undo')
+})
+
 test('an accessibility action reorders a tag', async () => {
   await openExistingSet(['#a', '#b'])
   await fireEvent(screen.getByLabelText('Reorder #a'), 'accessibilityAction', {

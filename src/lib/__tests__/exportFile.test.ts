@@ -60,6 +60,12 @@ describe('accepts', () => {
       '2027-01-01T12:00:00+05:30',
       '2027-01-01T06:30:00.000Z',
     ],
+    [
+      'a date with a space and a basic offset',
+      'posts[0].postedAt',
+      '2027-01-01 12:00:00+0530',
+      '2027-01-01T06:30:00.000Z',
+    ],
     ['tags that need normalization', 'sets[0].tags', ['Sun', '##sea!', '#SUN'], ['#sun', '#sea']],
     ['a name with spaces around it', 'sets[0].name', ' One ', 'One'],
     ['a post of an unknown set', 'posts[0].setId', 'unknown', null],

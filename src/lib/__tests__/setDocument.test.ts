@@ -39,6 +39,8 @@ const SHAPES = {
   'a tag a row with merged cells':
     'Set\tHashtag\nBirds\theron\n\twren\nInsect life\tmoth\n\tbeetle',
   'a set a column': 'Birds\tInsect life\n#heron\t#moth\n#wren\t#beetle',
+  'a set a column with other columns':
+    'No.,Birds,Insect life,Status\n1,#heron,#moth,done\n2,#wren,#beetle,done',
   'a set a column without #': 'Birds,Insect life\nheron,moth\nwren,beetle',
   'JSON names to tags':
     '{ "Birds": ["#heron", "wren"], "Small": { "Insect life": "#moth #beetle" } }',
@@ -49,15 +51,14 @@ const SHAPES = {
 }
 const EXPECTED_SETS = ['Birds: #heron #wren', 'Insect life: #moth #beetle']
 
-describe.each(Object.entries(SHAPES))('%s', (shapeName, text) => {
+describe.each(Object.entries(SHAPES))('%s', (_shapeName, text) => {
   test.each([
     ['as it is', text],
     ['with CRLF', text.replaceAll('\n', '\r\n')],
     ['with CR', text.replaceAll('\n', '\r')],
     ['with blank lines around it', `\n\n${text}\n\n`],
-    ...(/JSON|backup/.test(shapeName)
-      ? []
-      : [['under a title', `Exported list\n\n${text.replace('\uFEFF', '')}`]]),
+    ['under a title', `Exported list\n\n${text.replace('\uFEFF', '')}`],
+    ['in a code fence', `~~~text\n${text.replace('\uFEFF', '')}\n~~~`],
   ])('is read %s', (_description, variant) => {
     expect(describeSets(variant)).toEqual(EXPECTED_SETS)
   })

@@ -12,7 +12,7 @@ import { formatNumber } from '../text'
 import { mergeData } from './merge'
 
 export type ImportMode = 'merge' | 'replace'
-export type ChangeCounts = { addedCount: number; updatedCount: number; removedCount: number }
+type ChangeCounts = { addedCount: number; updatedCount: number; removedCount: number }
 
 export type ImportPlan = {
   data: AppData

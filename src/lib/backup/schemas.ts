@@ -41,9 +41,17 @@ function createListSchema(maxCount: number, noun: string): z.ZodMiniCustom<unkno
 const RECORD_ERROR = 'must be a record'
 const TIMESTAMP_ERROR = 'must be a real date and time with a zone, like 2027-01-13T08:40:00Z'
 
+/** ISO 8601 tools also write a space for the "T", and an offset without its colon. */
+function standardizeTimestamp(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+}
+
 export const timestampSchema = z.pipe(
   z.pipe(
-    z.iso.datetime({ offset: true, error: TIMESTAMP_ERROR }),
+    z.pipe(
+      z.string(TIMESTAMP_ERROR).check(z.overwrite(standardizeTimestamp)),
+      z.iso.datetime({ offset: true, error: TIMESTAMP_ERROR }),
+    ),
     z.transform(text => new Date(text).toISOString()),
   ),
   // An offset can move the year outside 0000 to 9999, where string order is not chronological.

@@ -3,6 +3,7 @@ import { DocumentError, type RawDocument, type RawSet } from './types'
 import { findNameLabelIndex, hasHashtag, isNotesLabel, isTagsLabel } from './vocabulary'
 
 const MAX_DEPTH = 20
+const JSON_START = /^[ \t]*(?:\{\s*"|\[\s*[[{"])/m
 
 function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value)
@@ -53,16 +54,19 @@ function collectSets(value: unknown, key: string, depth: number, document: RawDo
   }
 }
 
-/** Returns null if `text` does not start like JSON. "[Travel]" starts like a heading. */
+/** Returns null if no line before the first hashtag starts like JSON. "[Travel]" is a heading. */
 export function readJsonDocument(text: string): RawDocument | null {
-  if (!/^\s*(?:\{|\[\s*[[{"\]])/.test(text)) return null
+  const startIndex = text.search(JSON_START)
+  if (startIndex === -1 || hasHashtag(text.slice(0, startIndex))) return null
+  const endIndex = Math.max(text.lastIndexOf('}'), text.lastIndexOf(']')) + 1
   let root: unknown
   try {
-    root = JSON.parse(text)
+    root = JSON.parse(text.slice(startIndex, endIndex))
   } catch {
     throw new DocumentError('This looks like JSON, but it is incomplete or has a typing mistake.')
   }
-  const document: RawDocument = { sets: [], unusedLines: [] }
+  const surroundingLines = `${text.slice(0, startIndex)}\n${text.slice(endIndex)}`.split('\n')
+  const document: RawDocument = { sets: [], unusedLines: surroundingLines.map(line => line.trim()) }
   // The posts of a backup file also have tags, but are not sets.
   const isBackup = isRecord(root) && 'schemaVersion' in root && 'sets' in root
   collectSets(isBackup ? (root as { sets: unknown }).sets : root, '', 0, document)

@@ -3,7 +3,7 @@ import { findHashtagIndex, hasLetterOrDigit, isTagsLabel, startsWithHashtag } fr
 
 /** The styles of a line without tags, from the least to the most likely to be a set's name. */
 export const TEXT_STYLES = ['sentence', 'remark', 'plain', 'label', 'heading'] as const
-export type TextStyle = (typeof TEXT_STYLES)[number]
+type TextStyle = (typeof TEXT_STYLES)[number]
 
 export type TextLine = { kind: 'text'; name: string; style: TextStyle }
 
@@ -16,7 +16,6 @@ export type OutlineLine =
 
 const LIST_MARKER = /^(?:>\s*)?(?:[-*+•·–—◦▪☐☑✓]|\d{1,4}[.)])\s+(?:\[[ x]\]\s+)?/i
 const HEADING_MARKER = /^#{1,6}\s+/
-const CODE_FENCE = /^(?:```|~~~)\w*$/
 const NAME_DELIMITER = /(?:[:：=→|–—]|\s-|->)[\s*_`"“(]{0,8}$/
 const WORD_LIST = /^[^\s,;]+(?:\s?[,;]\s*[^\s,;]+)+[,;]?$/
 
@@ -53,7 +52,7 @@ function classifyPlainWords(text: string, isListItem: boolean): OutlineLine | nu
 
 export function classifyLine(line: string, documentHasHashtags: boolean): OutlineLine {
   const trimmedLine = line.trim()
-  if (!hasLetterOrDigit(trimmedLine) || CODE_FENCE.test(trimmedLine)) return { kind: 'blank' }
+  if (!hasLetterOrDigit(trimmedLine)) return { kind: 'blank' }
   const isHeading = HEADING_MARKER.test(trimmedLine)
   const text = trimmedLine.replace(HEADING_MARKER, '').replace(LIST_MARKER, '')
   if (startsWithHashtag(text)) return { kind: 'tags', tagText: text }

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference'
 import Papa from 'papaparse'
 import { getNameKey } from '../setNames'
 import { mapWithProgress, type Task } from '../task'
@@ -51,11 +52,17 @@ export function* readTable(rows: Rows, layout: TableLayout): Task<RawDocument> {
   const bodyRows = rows.slice(layout.headerIndex + 1)
   const unusedLines = rows.slice(0, Math.max(layout.headerIndex, 0)).map(joinCells)
   if (layout.kind === 'setPerColumn') {
-    const sets = header.map((name, index) => ({
+    const columns = header.map((name, index) => ({
       name,
       tagTexts: bodyRows.flatMap(row => row[index] || []),
     }))
-    return { sets: sets.filter(set => set.name || set.tagTexts.length > 0), unusedLines }
+    const sets = columns.filter(
+      (column, index) => layout.tagIndexes.includes(index) && column.tagTexts.length > 0,
+    )
+    const unusedColumns = difference(columns, sets).map(({ name, tagTexts }) =>
+      joinCells([name, ...tagTexts]),
+    )
+    return { sets, unusedLines: [...unusedLines, ...unusedColumns] }
   }
 
   const sets: RawSet[] = []

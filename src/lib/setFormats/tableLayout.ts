@@ -1,3 +1,5 @@
+import range from 'lodash/range'
+import uniq from 'lodash/uniq'
 import {
   findNameLabelIndex,
   hasHashtag,
@@ -18,12 +20,12 @@ export type TableLayout =
       notesIndex: number
       isTagCell: (cell: string, columnIndex: number) => boolean
     }
-  | { kind: 'setPerColumn'; headerIndex: number }
+  | { kind: 'setPerColumn'; headerIndex: number; tagIndexes: number[] }
   | { kind: 'ambiguous' }
 
 const MAX_TITLE_ROW_COUNT = 10
 
-export function countCells(row: readonly string[]): number {
+function countCells(row: readonly string[]): number {
   return row.filter(Boolean).length
 }
 
@@ -52,6 +54,10 @@ export function detectLabeledLayout(rows: Rows): TableLayout | null {
   }
 }
 
+function isNameCell(cell = ''): boolean {
+  return /\p{L}/u.test(cell) && !hasHashtag(cell) && !startsWithHashtag(cell)
+}
+
 /** Infers the layout from which cells start with a hashtag. */
 function detectLayoutFromHashtags(rows: Rows): TableLayout | null {
   const firstDataIndex = rows.findIndex(row => row.some(startsWithHashtag))
@@ -59,28 +65,34 @@ function detectLayoutFromHashtags(rows: Rows): TableLayout | null {
   if (!firstDataRow) return null
   const bodyRows = rows.slice(firstDataIndex)
   const dataRows = bodyRows.filter(row => row.some(startsWithHashtag))
-  const isNameCell = (cell = ''): boolean =>
-    cell !== '' && !hasHashtag(cell) && !startsWithHashtag(cell)
-
-  const nameIndexes = firstDataRow.flatMap((cell, index) => (isNameCell(cell) ? index : []))
-  const nameIndex =
-    nameIndexes.find(index => /\p{L}/u.test(firstDataRow[index] ?? '')) ?? nameIndexes[0]
-  const hasNameColumn =
-    nameIndex !== undefined &&
-    dataRows.every(row => !row[nameIndex] || isNameCell(row[nameIndex])) &&
-    dataRows.length * 2 > bodyRows.length
-  if (hasNameColumn) {
-    const isTagCell = (cell: string, columnIndex: number): boolean =>
-      columnIndex !== nameIndex && startsWithHashtag(cell)
-    return { kind: 'setPerRow', headerIndex: -1, nameIndex, notesIndex: -1, isTagCell }
-  }
-
+  const tagIndexes = uniq(
+    dataRows.flatMap(row => row.flatMap((cell, index) => (startsWithHashtag(cell) ? index : []))),
+  )
+  const nameIndex = firstDataRow.findIndex(
+    (cell, index) => isNameCell(cell) && !tagIndexes.includes(index),
+  )
   const header = rows[firstDataIndex - 1] ?? []
+
+  // Text after several headed columns of tags is a remark, not the name of the row.
   const isColumnTable =
     countCells(header) >= 2 &&
     dataRows.length === bodyRows.length &&
-    dataRows.every(row => row.every((cell, index) => !cell || isNameCell(header[index])))
-  return isColumnTable ? { kind: 'setPerColumn', headerIndex: firstDataIndex - 1 } : null
+    tagIndexes.every(index => header[index]) &&
+    (nameIndex === -1 || (tagIndexes.length >= 2 && tagIndexes.every(index => index < nameIndex)))
+  if (isColumnTable) return { kind: 'setPerColumn', headerIndex: firstDataIndex - 1, tagIndexes }
+
+  const hasNameColumn =
+    nameIndex !== -1 &&
+    dataRows.length * 2 > bodyRows.length &&
+    dataRows.every(row => !hasHashtag(row[nameIndex] ?? ''))
+  if (!hasNameColumn) return null
+  return {
+    kind: 'setPerRow',
+    headerIndex: -1,
+    nameIndex,
+    notesIndex: -1,
+    isTagCell: startsWithHashtag,
+  }
 }
 
 /** Without any `#`, names differ from tags only by a capital letter or a space. */
@@ -97,7 +109,7 @@ function detectLayoutFromCapitals(rows: Rows): TableLayout | null {
   const isName = (cell = ''): boolean => /^\p{Lu}/u.test(cell)
   const firstCells = otherRows.map(row => row[0] ?? '').filter(Boolean)
   if (firstRow.filter(Boolean).every(isName) && !firstCells.some(isName)) {
-    return { kind: 'setPerColumn', headerIndex }
+    return { kind: 'setPerColumn', headerIndex, tagIndexes: range(firstRow.length) }
   }
   if (otherRows.some(row => countCells(row) < 2)) return null
   const hasTagLists = [firstRow, ...otherRows].every(

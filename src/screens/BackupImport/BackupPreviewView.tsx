@@ -5,7 +5,7 @@ import { CardGroup } from '@app/components/Card'
 import { IconBadge } from '@app/components/IconBadge'
 import { ListRow } from '@app/components/ListRow'
 import { Notice } from '@app/components/Notice'
-import { ProgressCard } from '@app/components/ProgressCard'
+import { ExportProgressCard } from '@app/components/ProgressCard'
 import { RadioRow } from '@app/components/RadioRow'
 import { ScrollContent } from '@app/components/ScrollContent'
 import { SectionHeader } from '@app/components/SectionHeader'
@@ -71,9 +71,7 @@ export function BackupPreviewView({ preview, onChooseFile, onImport }: Props): R
             onPress={startBackupExport}
           />
         )}
-        {exportProgress !== null && (
-          <ProgressCard label="Preparing your file" progress={exportProgress} />
-        )}
+        <ExportProgressCard progress={exportProgress} />
       </ScrollContent>
       <BottomBar>
         <Button

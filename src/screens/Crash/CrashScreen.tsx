@@ -1,7 +1,7 @@
 import { Button } from '@app/components/Button'
 import { EmptyState } from '@app/components/EmptyState'
 import { IconBadge } from '@app/components/IconBadge'
-import { ProgressCard } from '@app/components/ProgressCard'
+import { ExportProgressCard } from '@app/components/ProgressCard'
 import { SaveFailureBanner } from '@app/components/SaveFailureBanner'
 import { ScreenFrame } from '@app/components/Screen'
 import { ScrollContent } from '@app/components/ScrollContent'
@@ -16,9 +16,7 @@ export function CrashScreen({ resetError }: { resetError: () => void }): ReactEl
     <ScreenFrame>
       <SaveFailureBanner />
       <ScrollContent>
-        {exportProgress !== null && (
-          <ProgressCard label="Preparing your file" progress={exportProgress} />
-        )}
+        <ExportProgressCard progress={exportProgress} />
         <EmptyState
           illustration={<IconBadge icon="alert-circle-outline" size={72} isWarning />}
           title="Something went wrong"

@@ -1,4 +1,4 @@
-import { ProgressCard } from '@app/components/ProgressCard'
+import { ExportProgressCard } from '@app/components/ProgressCard'
 import { useAppDispatch, useAppSelector } from '@app/hooks/storeHooks'
 import { useExport } from '@app/hooks/useExport'
 import { EXPORT_REMINDER_DAY_COUNT, isExportReminderDue } from '@app/lib/exportReminder'
@@ -10,8 +10,7 @@ export function ExportReminderCard({ now }: { now: string }): ReactElement | nul
   const dispatch = useAppDispatch()
   const isDue = useAppSelector(state => isExportReminderDue(state, now))
   const { exportProgress, startBackupExport } = useExport()
-  if (exportProgress !== null)
-    return <ProgressCard label="Preparing your file" progress={exportProgress} />
+  if (exportProgress !== null) return <ExportProgressCard progress={exportProgress} />
   if (!isDue) return null
   return (
     <DismissibleCard

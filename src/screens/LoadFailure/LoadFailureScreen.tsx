@@ -2,7 +2,7 @@ import { Button } from '@app/components/Button'
 import { EmptyState } from '@app/components/EmptyState'
 import { EraseDialog } from '@app/components/EraseDialog'
 import { IconBadge } from '@app/components/IconBadge'
-import { ProgressCard } from '@app/components/ProgressCard'
+import { ExportProgressCard } from '@app/components/ProgressCard'
 import { ScreenFrame } from '@app/components/Screen'
 import { ScrollContent } from '@app/components/ScrollContent'
 import { ICONS } from '@app/constants/icons'
@@ -48,7 +48,7 @@ export function LoadFailureScreen({ isNewerFormat, onRetry }: Props): ReactEleme
   return (
     <ScreenFrame>
       <ScrollContent>
-        {progress !== null && <ProgressCard label="Preparing your file" progress={progress} />}
+        <ExportProgressCard progress={progress} />
         <EmptyState
           illustration={<IconBadge icon="database-alert-outline" size={72} isWarning />}
           title="Couldn’t open your library"

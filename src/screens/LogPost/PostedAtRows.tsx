@@ -5,6 +5,7 @@ import { useClock } from '@app/hooks/useClock'
 import { getLocalDate, setLocalDate, setLocalTime } from '@app/lib/calendar'
 import { formatDayHeading, formatTime } from '@app/lib/dateFormat'
 import { useState, type ReactElement } from 'react'
+import { Portal } from 'react-native-paper'
 import { TimeDialog } from './TimeDialog'
 
 type Props = { postedAt: string; onChange: (postedAt: string) => void }
@@ -52,12 +53,14 @@ export function TimeRow({ postedAt, onChange }: Props): ReactElement {
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <TimeDialog
-          initialTime={new Date(postedAt)}
-          uses24HourClock={uses24HourClock}
-          onSelect={(hours, minutes) => onChange(setLocalTime(postedAt, hours, minutes))}
-          onClose={() => setIsPicking(false)}
-        />
+        <Portal>
+          <TimeDialog
+            initialTime={new Date(postedAt)}
+            uses24HourClock={uses24HourClock}
+            onSelect={(hours, minutes) => onChange(setLocalTime(postedAt, hours, minutes))}
+            onClose={() => setIsPicking(false)}
+          />
+        </Portal>
       )}
     </>
   )

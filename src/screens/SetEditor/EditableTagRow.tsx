@@ -23,7 +23,7 @@ const MOVE_ACTIONS = [
 ]
 
 /** Shorter than a long press, yet long enough that a scroll does not start a drag. */
-const DRAG_DELAY_MS = 150
+export const DRAG_DELAY_MS = 150
 
 export const EditableTagRow = memo(function EditableTagRow({
   tag,

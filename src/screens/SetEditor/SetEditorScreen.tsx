@@ -27,7 +27,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { StyleSheet, type FlatList, type ScrollViewProps } from 'react-native'
 import ReorderableList from 'react-native-reorderable-list'
-import { EditableTagRow } from './EditableTagRow'
+import { DRAG_DELAY_MS, EditableTagRow } from './EditableTagRow'
 import { PasteCard } from './PasteCard'
 import { createSetFormSchema, type SetFormValues } from './setForm'
 import { useTagEditor } from './useTagEditor'
@@ -137,7 +137,7 @@ export function SetEditorScreen({ navigation, route }: StackProps<'SetEditor'>):
         contentContainerStyle={useScrollPadding()}
         keyboardShouldPersistTaps="handled"
         // An earlier activation would take the iOS back swipe and the touches of the text fields.
-        panActivateAfterLongPress={200}
+        panActivateAfterLongPress={DRAG_DELAY_MS + 20}
         windowSize={3}
       />
     </FormScreen>

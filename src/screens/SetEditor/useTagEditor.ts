@@ -1,6 +1,6 @@
 import { MAX_TAGS_PER_SET } from '@app/constants/limits'
 import { useDevice } from '@app/hooks/useDevice'
-import { useToast } from '@app/hooks/useToast'
+import { useLocalActionToast, useToast } from '@app/hooks/useToast'
 import { appendCleanedTags, validatePasteLength, type CleanResult } from '@app/lib/cleanTags'
 import type { SpelledTags } from '@app/lib/models'
 import type { InvalidToken } from '@app/lib/tagParser'
@@ -31,6 +31,7 @@ export function useTagEditor(
 ): TagEditor {
   const device = useDevice()
   const showToast = useToast()
+  const showUndoToast = useLocalActionToast()
   const [content, setContent] = useState(initialContent)
   const [lastClean, setLastClean] = useState<CleanRecord | null>(null)
 
@@ -85,12 +86,12 @@ export function useTagEditor(
               tags: [...current.tags.slice(0, index), tag, ...current.tags.slice(index)],
             }
       setContent(current => ({ ...current, tags: without(current.tags, tag) }))
-      showToast(`Deleted ${abbreviateText(tag)}`, {
+      showUndoToast(`Deleted ${abbreviateText(tag)}`, {
         label: 'Undo',
         onPress: () => setContent(restoreTag),
       })
     },
-    [showToast],
+    [showUndoToast],
   )
 
   const cleanText = (text: string): CleanResult | null =>

@@ -2,7 +2,7 @@ import { CardGroup } from '@app/components/Card'
 import { EraseDialog } from '@app/components/EraseDialog'
 import { Icon } from '@app/components/Icon'
 import { ListRow } from '@app/components/ListRow'
-import { ProgressCard } from '@app/components/ProgressCard'
+import { ExportProgressCard } from '@app/components/ProgressCard'
 import { SectionHeader } from '@app/components/SectionHeader'
 import { ICONS } from '@app/constants/icons'
 import { useAppDispatch, useAppSelector } from '@app/hooks/storeHooks'
@@ -33,9 +33,7 @@ export function DataSection(): ReactElement {
   return (
     <>
       <SectionHeader title="Your data" />
-      {exportProgress !== null && (
-        <ProgressCard label="Preparing your file" progress={exportProgress} />
-      )}
+      <ExportProgressCard progress={exportProgress} />
       <CardGroup>
         <ListRow
           leading={<Icon name={ICONS.export} color="primary" />}
