@@ -78,6 +78,14 @@ test('every tab does its job', async ({ preview }) => {
   await expect(preview.getControl(/^Rye days, #focaccia, 9 tags/)).toBeVisible()
 })
 
+test('a sheet opens and works with Reduce Motion', async ({ preview, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await preview.open('data=sample')
+  await preview.tapInOrder('Echo Cut Sourdough', 'Keep #sourdough', 'Copy leftover')
+  await expect(preview.getControl('Log this post now')).toBeInViewport()
+  expect(await preview.readClipboard()).toMatch(/^#sourdough /)
+})
+
 test('an exported file restores the data after an erase', async ({ preview, page }) => {
   const exportBackup = async () => {
     const download = page.waitForEvent('download')

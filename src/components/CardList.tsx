@@ -1,5 +1,6 @@
 import { CARD_GAP } from '@app/constants/layout'
 import { useScrollPadding } from '@app/hooks/useScrollPadding'
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -33,6 +34,7 @@ export function VirtualList<Item>({
   onEndReached,
 }: Props<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null)
+  useScrollToTop(listRef)
   useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey])
   return (
     <FlashList

@@ -26,6 +26,8 @@ export function TopBar({ title, startAction, endAction, searchField }: TopBarPro
           variant={title ? 'headline' : 'wordmark'}
           color="onHeader"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
           style={styles.title}
         >
           {title ?? 'sharpset'}

@@ -60,4 +60,4 @@ export function ChangeTable({ changes }: Pick<ImportPlan, 'changes'>): ReactElem
   )
 }
 
-const styles = StyleSheet.create({ rowLabel: { flex: 1.5 }, cell: { flex: 1, textAlign: 'right' } })
+const styles = StyleSheet.create({ rowLabel: { flex: 1.1 }, cell: { flex: 1, textAlign: 'right' } })

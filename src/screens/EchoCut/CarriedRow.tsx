@@ -5,6 +5,7 @@ import { Column, Row } from '@app/components/Stack'
 import { ICONS } from '@app/constants/icons'
 import { CARD_PADDING } from '@app/constants/layout'
 import { NO_SET_LABEL } from '@app/constants/messages'
+import { useIsCompact } from '@app/hooks/useIsCompact'
 import { useSet } from '@app/hooks/useSets'
 import type { CarriedTag } from '@app/lib/echoCut'
 import { formatCount } from '@app/lib/text'
@@ -15,19 +16,26 @@ type Props = { carriedTag: CarriedTag; label: string; onKeep: () => void; onAlwa
 
 export function CarriedRow({ carriedTag, label, onKeep, onAlwaysKeep }: Props): ReactElement {
   const lastSetName = useSet(carriedTag.lastSetId)?.name ?? NO_SET_LABEL
+  const isCompact = useIsCompact()
+  const tagText = (
+    <AppText variant="label" color="onCarriedContainer" style={styles.tag}>
+      {label}
+    </AppText>
+  )
   return (
-    <Row gap={2} style={styles.row}>
-      <Column isFlexible gap={1}>
-        <AppText variant="label" color="onCarriedContainer" style={styles.tag}>
-          {label}
-        </AppText>
-        <AppText variant="secondary">
-          In {formatCount(carriedTag.postCount, 'post')} · last with {lastSetName}
-        </AppText>
-      </Column>
-      <IconButton icon={ICONS.alwaysKeep} label={`Always keep ${label}`} onPress={onAlwaysKeep} />
-      <Button isSmall mode="tonal" label="Keep" aria-label={`Keep ${label}`} onPress={onKeep} />
-    </Row>
+    <Column style={styles.row}>
+      {isCompact && tagText}
+      <Row gap={2}>
+        <Column isFlexible gap={1}>
+          {!isCompact && tagText}
+          <AppText variant="secondary">
+            In {formatCount(carriedTag.postCount, 'post')} · last with {lastSetName}
+          </AppText>
+        </Column>
+        <IconButton icon={ICONS.alwaysKeep} label={`Always keep ${label}`} onPress={onAlwaysKeep} />
+        <Button isSmall mode="tonal" label="Keep" aria-label={`Keep ${label}`} onPress={onKeep} />
+      </Row>
+    </Column>
   )
 }
 

@@ -1,10 +1,10 @@
 import { AppText } from '@app/components/AppText'
 import { Icon } from '@app/components/Icon'
 import { IconButton } from '@app/components/IconButton'
-import { Row } from '@app/components/Stack'
+import { Column, Row } from '@app/components/Stack'
 import { Touchable } from '@app/components/Touchable'
 import { ICONS } from '@app/constants/icons'
-import { CARD_PADDING } from '@app/constants/layout'
+import { CARD_PADDING, MIN_TOUCH_SIZE } from '@app/constants/layout'
 import { useActionSheet } from '@app/hooks/useActionSheet'
 import { useCopyTags } from '@app/hooks/useCopyTags'
 import { useIsCompact } from '@app/hooks/useIsCompact'
@@ -32,7 +32,7 @@ export const LibraryRow = memo(function LibraryRow({
   const { toggleFlag, duplicate, confirmDelete } = useSetActions()
   const { copyWithToast } = useCopyTags()
   const spellTag = useTagSpeller()
-  const nameLineCount = useIsCompact() ? 2 : 1
+  const isCompact = useIsCompact()
 
   const showMenu = (): void =>
     showActionSheet({
@@ -76,49 +76,48 @@ export const LibraryRow = memo(function LibraryRow({
         onLongPress={showMenu}
         style={styles.summary}
       >
-        <Row gap={3}>
-          <AppText
-            variant="title"
-            color="primary"
-            numberOfLines={nameLineCount}
-            style={styles.name}
-          >
+        <Row gap={3} style={isCompact && styles.fullWidthName}>
+          <AppText variant="title" color="primary" numberOfLines={1} style={styles.name}>
             {set.name}
           </AppText>
           {set.pinned && <Icon name="pin" size={16} />}
           {set.favorite && <Icon name="star" size={17} color="favorite" />}
         </Row>
-        {hasTags && (
-          <AppText variant="secondary" color="onSurface" numberOfLines={1}>
-            {matchingTag && (
-              <AppText variant="smallLabel" color="primary">
-                {spellTag(matchingTag, set.spellings)}{' '}
-              </AppText>
-            )}
-            {previewTags.map(tag => spellTag(tag, set.spellings)).join(' ')}
-          </AppText>
-        )}
-        <AppText variant="secondary">{details.join(' · ')}</AppText>
+        <Column gap={1} style={isCompact && styles.besideActions}>
+          {(isCompact ? matchingTag : hasTags) && (
+            <AppText variant="secondary" color="onSurface" numberOfLines={1}>
+              {matchingTag && (
+                <AppText variant="smallLabel" color="primary">
+                  {spellTag(matchingTag, set.spellings)}{' '}
+                </AppText>
+              )}
+              {previewTags.map(tag => spellTag(tag, set.spellings)).join(' ')}
+            </AppText>
+          )}
+          <AppText variant="secondary">{details.join(isCompact ? '\n' : ' · ')}</AppText>
+        </Column>
       </Touchable>
-      <IconButton
-        isTonal
-        icon={ICONS.copy}
-        label={`Copy ${set.name}`}
-        disabled={!hasTags}
-        onPress={() => void copyWithToast(set, set.id)}
-      />
-      <IconButton
-        isTonal
-        icon={ICONS.echoCut}
-        label={`Echo Cut ${set.name}`}
-        onPress={() => navigation.navigate('EchoCut', { setId: set.id })}
-      />
-      <IconButton
-        icon="dots-vertical"
-        label={`More actions for ${set.name}`}
-        onPress={showMenu}
-        style={styles.menuButton}
-      />
+      <Row gap={2} style={isCompact && styles.lowerActions}>
+        <IconButton
+          isTonal
+          icon={ICONS.copy}
+          label={`Copy ${set.name}`}
+          disabled={!hasTags}
+          onPress={() => void copyWithToast(set, set.id)}
+        />
+        <IconButton
+          isTonal
+          icon={ICONS.echoCut}
+          label={`Echo Cut ${set.name}`}
+          onPress={() => navigation.navigate('EchoCut', { setId: set.id })}
+        />
+        <IconButton
+          icon="dots-vertical"
+          label={`More actions for ${set.name}`}
+          onPress={showMenu}
+          style={styles.menuButton}
+        />
+      </Row>
     </Row>
   )
 })
@@ -126,5 +125,9 @@ export const LibraryRow = memo(function LibraryRow({
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 1, paddingLeft: CARD_PADDING, paddingRight: 4, paddingVertical: 10 },
   name: { flexShrink: 1, marginRight: 2 },
+  // In a compact row the name takes the full width, and the actions sit below it.
+  fullWidthName: { paddingRight: 8 },
+  lowerActions: { position: 'absolute', right: 0, bottom: 8 },
+  besideActions: { minHeight: MIN_TOUCH_SIZE - 4, marginRight: 3 * MIN_TOUCH_SIZE },
   menuButton: { marginLeft: -4 },
 })
