@@ -11,7 +11,7 @@ const searchTextCache = new WeakMap<TagSet, { name: string; tags: string }>()
 function getSearchText(set: TagSet): { name: string; tags: string } {
   let searchText = searchTextCache.get(set)
   if (!searchText) {
-    searchText = { name: foldCase(set.name), tags: `${set.tags.join('\n')}\n` }
+    searchText = { name: foldCase(set.name), tags: set.tags.join('\n') }
     searchTextCache.set(set, searchText)
   }
   return searchText
@@ -41,10 +41,7 @@ export function searchLibrary(
     const { name, tags } = getSearchText(set)
     const matchIndex = tags.indexOf(searchTerm)
     if (matchIndex === -1) return name.includes(searchTerm) ? { set } : []
-    const matchingTag = tags.slice(
-      tags.lastIndexOf('#', matchIndex),
-      tags.indexOf('\n', matchIndex),
-    )
+    const [matchingTag] = tags.slice(tags.lastIndexOf('#', matchIndex)).split('\n', 1)
     return { set, matchingTag }
   })
 }

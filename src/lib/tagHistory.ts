@@ -1,6 +1,8 @@
+import chunk from 'lodash/chunk'
 import { normalizeQuery } from './librarySearch'
 import type { OutcomeField, PostLog, TagSet } from './models'
 import { averageOutcome } from './outcomes'
+import { mapWithProgress, type Task } from './task'
 import { getLastPostedAt } from './usage'
 
 /** `posts` is newest first. */
@@ -8,22 +10,29 @@ export type TagUsage = { tag: string; posts: PostLog[]; setCount: number }
 
 export type TagOrder = 'postCount' | 'lastPosted' | 'name' | OutcomeField
 
+const POSTS_PER_STEP = 50
+
 /** Lists every tag that is in a post or a set.  */
-export function listTagUsages(
+export function* listTagUsages(
   postsNewestFirst: readonly PostLog[],
   sets: readonly TagSet[],
-): TagUsage[] {
+): Task<TagUsage[]> {
   const usagesByTag = new Map<string, TagUsage>()
   const addUsage = (tag: string): TagUsage => {
     const usage = { tag, posts: [], setCount: 0 }
     usagesByTag.set(tag, usage)
     return usage
   }
-  for (const post of postsNewestFirst) {
+  const addPost = (post: PostLog): void =>
     post.tags.forEach(tag => (usagesByTag.get(tag) ?? addUsage(tag)).posts.push(post))
-  }
-  for (const set of sets)
+  const addSet = (set: TagSet): void =>
     set.tags.forEach(tag => (usagesByTag.get(tag) ?? addUsage(tag)).setCount++)
+  yield* mapWithProgress(
+    chunk(postsNewestFirst, POSTS_PER_STEP),
+    posts => posts.forEach(addPost),
+    [0, 0.6],
+  )
+  yield* mapWithProgress(sets, addSet, [0.6, 1])
   return Array.from(usagesByTag.values())
 }
 

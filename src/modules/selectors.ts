@@ -3,7 +3,6 @@ import { sortLibrary } from '@app/lib/librarySearch'
 import type { PlanEntry, PostLog, Settings, TagSet } from '@app/lib/models'
 import { listPlatforms } from '@app/lib/postFilter'
 import { sortNewestFirst } from '@app/lib/postOrder'
-import { listTagUsages } from '@app/lib/tagHistory'
 import { listSetUsages } from '@app/lib/usage'
 import { createSelector } from '@reduxjs/toolkit'
 import type { RootState } from './rootReducer'
@@ -37,8 +36,6 @@ export const selectPlanByDate = createSelector(
   [selectPlan],
   plan => new Map(plan.map(entry => [entry.date, entry])),
 )
-
-export const selectTagUsages = createSelector([selectPostsNewestFirst, selectSets], listTagUsages)
 
 /** Each set that has posts, the most used first. Its `posts` are newest first. */
 export const selectSetUsages = createSelector([selectSets, selectPostsNewestFirst], listSetUsages)

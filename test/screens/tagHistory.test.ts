@@ -9,6 +9,7 @@ import {
   pressInOrder,
   renderApp,
 } from '@test/renderApp'
+import { screen } from '@testing-library/react-native'
 
 const sets = [
   buildSet({ name: 'Bread', tags: ['#rye', '#levain'] }),
@@ -25,6 +26,7 @@ async function openTagHistory() {
   const device = await renderApp({ sets, posts })
   await openTab('History')
   await openTab('By tag')
+  await screen.findByText('3 tags')
   return device
 }
 

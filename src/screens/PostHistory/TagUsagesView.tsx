@@ -2,15 +2,18 @@ import { AppText } from '@app/components/AppText'
 import { CardList } from '@app/components/CardList'
 import { EmptyState, NoMatches } from '@app/components/EmptyState'
 import { FilterChip, FilterChipRow } from '@app/components/FilterChip'
+import { ProgressCard } from '@app/components/ProgressCard'
 import { SearchField } from '@app/components/SearchField'
 import { useAppSelector } from '@app/hooks/storeHooks'
 import { useActionSheet } from '@app/hooks/useActionSheet'
 import { useClock } from '@app/hooks/useClock'
+import { useFocusedTask } from '@app/hooks/useFocusedTask'
 import { OUTCOME_FIELDS } from '@app/lib/models'
-import { searchTagUsages, sortTagUsages, type TagOrder } from '@app/lib/tagHistory'
+import { listTagUsages, searchTagUsages, sortTagUsages, type TagOrder } from '@app/lib/tagHistory'
+import { runTaskAsync } from '@app/lib/task'
 import { formatCount } from '@app/lib/text'
-import { selectTagUsages } from '@app/modules/selectors'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { selectPostsNewestFirst, selectSets } from '@app/modules/selectors'
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 import { TagUsageRow } from './TagUsageRow'
 
 const ORDER_LABELS: Record<TagOrder, string> = {
@@ -29,11 +32,18 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
 
   const { now, today } = useClock()
 
-  const allUsages = useAppSelector(selectTagUsages)
+  const posts = useAppSelector(selectPostsNewestFirst)
+  const sets = useAppSelector(selectSets)
+  const { result: allUsages, progress } = useFocusedTask(
+    useCallback(options => runTaskAsync(listTagUsages(posts, sets), options), [posts, sets]),
+  )
   const [order, setOrder] = useState<TagOrder>('postCount')
   const [typedQuery, setTypedQuery] = useState('')
   const query = useDeferredValue(typedQuery)
-  const sortedUsages = useMemo(() => sortTagUsages(allUsages, order, now), [allUsages, order, now])
+  const sortedUsages = useMemo(
+    () => sortTagUsages(allUsages ?? [], order, now),
+    [allUsages, order, now],
+  )
   const usages = useMemo(() => searchTagUsages(sortedUsages, query), [sortedUsages, query])
   const shownField = OUTCOME_FIELDS.find(field => field === order) ?? 'likes'
 
@@ -46,6 +56,22 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
         onPress: () => setOrder(option),
       })),
     })
+  const renderEmptyState = (): ReactElement | undefined => {
+    // A small history is counted before any progress is reported.
+    if (!allUsages)
+      return progress ? <ProgressCard label="Counting tags" progress={progress} /> : undefined
+    if (query)
+      return (
+        <NoMatches message="None of your tags has that in it." onReset={() => setTypedQuery('')} />
+      )
+    return (
+      <EmptyState
+        illustration="pound"
+        title="No tags yet"
+        message="The tags of your sets and posts appear here."
+      />
+    )
+  }
   return (
     <CardList
       items={usages}
@@ -65,24 +91,11 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
               isSelected={false}
               onPress={showOrders}
             />
-            <AppText variant="secondary">{formatCount(usages.length, 'tag')}</AppText>
+            <AppText variant="secondary">{allUsages && formatCount(usages.length, 'tag')}</AppText>
           </FilterChipRow>
         </>
       }
-      emptyState={
-        query ? (
-          <NoMatches
-            message="None of your tags has that in it."
-            onReset={() => setTypedQuery('')}
-          />
-        ) : (
-          <EmptyState
-            illustration="pound"
-            title="No tags yet"
-            message="The tags of your sets and posts appear here."
-          />
-        )
-      }
+      emptyState={renderEmptyState()}
     />
   )
 }

@@ -6,22 +6,26 @@ import { ScrollContent } from '@app/components/ScrollContent'
 import { ToolIntro } from '@app/components/ToolIntro'
 import { ICONS } from '@app/constants/icons'
 import { useAppSelector } from '@app/hooks/storeHooks'
-import { REDUNDANT_SIMILARITY_PERCENT } from '@app/lib/redundancy'
+import { useFocusedTask } from '@app/hooks/useFocusedTask'
+import { findRedundantPairs, REDUNDANT_SIMILARITY_PERCENT } from '@app/lib/redundancy'
 import { formatCount } from '@app/lib/text'
-import type { ReactElement } from 'react'
+import { selectSets } from '@app/modules/selectors'
+import { useCallback, type ReactElement } from 'react'
 import { PairList } from './PairList'
-import { useRedundancyScan } from './useRedundancyScan'
 
 /** Lists the sets that are identical, similar or subsets of each other. */
 export function RedundancyScanScreen(): ReactElement {
-  const setCount = useAppSelector(state => state.sets.length)
-  const { pairs, progress, startScan, cancelScan } = useRedundancyScan()
+  const sets = useAppSelector(selectSets)
+  const { result, isCurrent, progress, restartTask, cancelTask } = useFocusedTask(
+    useCallback(options => findRedundantPairs(sets, options), [sets]),
+  )
+  const pairs = isCurrent ? result : undefined
 
   const renderStatus = (): ReactElement => {
     if (progress !== null) {
       return (
-        <ProgressCard label={`Scanning ${formatCount(setCount, 'set')}`} progress={progress}>
-          <Button mode="tonal" label="Cancel" onPress={cancelScan} />
+        <ProgressCard label={`Scanning ${formatCount(sets.length, 'set')}`} progress={progress}>
+          <Button mode="tonal" label="Cancel" onPress={cancelTask} />
         </ProgressCard>
       )
     }
@@ -35,7 +39,7 @@ export function RedundancyScanScreen(): ReactElement {
         title="Ready to scan"
         message="Look through your library for sets that repeat each other."
       >
-        <Button label="Start scan" onPress={startScan} />
+        <Button label="Start scan" onPress={restartTask} />
       </EmptyState>
     )
   }

@@ -19,9 +19,9 @@ import { findSpellings } from '@app/lib/spellings'
 import { INVALID_REASON_LABELS, parseTags } from '@app/lib/tagParser'
 import { formatCount } from '@app/lib/text'
 import { getLastPostedAt } from '@app/lib/usage'
-import { selectSortedSets, selectTagUsages } from '@app/modules/selectors'
+import { selectPostsNewestFirst, selectSortedSets } from '@app/modules/selectors'
 import type { StackProps } from '@app/navigation/routes'
-import { useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTagReplacement } from './useTagReplacement'
 
 function validateSingleTag(text: string): string | null {
@@ -37,8 +37,10 @@ function validateSingleTag(text: string): string | null {
 export function TagDetailScreen({ navigation, route }: StackProps<'TagDetail'>): ReactElement {
   const { tag } = route.params
   const { now, today } = useClock()
-  const posts = useAppSelector(selectTagUsages).find(usage => usage.tag === tag)?.posts ?? []
-  const sets = useAppSelector(selectSortedSets).filter(set => set.tags.includes(tag))
+  const allPosts = useAppSelector(selectPostsNewestFirst)
+  const allSets = useAppSelector(selectSortedSets)
+  const posts = useMemo(() => allPosts.filter(post => post.tags.includes(tag)), [allPosts, tag])
+  const sets = useMemo(() => allSets.filter(set => set.tags.includes(tag)), [allSets, tag])
   const isAlwaysKept = useAppSelector(state => state.alwaysKeepTags.includes(tag))
   const toggleAlwaysKeep = useAlwaysKeepToggle()
   const { confirmRename, confirmRemoval } = useTagReplacement(tag, sets.length)
