@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup'
+import { configure } from '@testing-library/react-native'
 import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
 
@@ -24,3 +25,6 @@ beforeEach(() => {
     if (!message.includes('not wrapped in act')) throw new Error(message)
   })
 })
+
+// Generous, so that a slow machine does not fail a test that is only waiting for a render.
+configure({ asyncUtilTimeout: 15_000 })

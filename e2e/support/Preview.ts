@@ -68,7 +68,7 @@ export class Preview {
 export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page, baseURL }, runTest) => {
     const problems: string[] = []
-    page.on('pageerror', error => problems.push(`Uncaught error: ${error.message}`))
+    page.on('pageerror', error => problems.push(`Uncaught error: ${error.stack}`))
     page.on('websocket', socket => problems.push(`WebSocket: ${socket.url()}`))
     await page.context().route(
       url => url.origin !== baseURL,

@@ -5,6 +5,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { CardSegment } from './Card'
+import { ListCell } from './ListCell'
 import { Column } from './Stack'
 
 type Props<Item> = {
@@ -22,7 +23,10 @@ type Props<Item> = {
 // Anchoring would hide a set that moves to the top, such as one that was just pinned.
 const NO_SCROLL_ANCHOR = { disabled: true }
 
-/** The virtualized body of a screen. Each row draws its own surface. */
+/**
+ * The virtualized body of a screen. Each row draws its own surface. `items` must not come from a
+ * deferred value or a transition: FlashList changes its layouts while it renders.
+ */
 export function VirtualList<Item>({
   items,
   getKey,
@@ -41,6 +45,7 @@ export function VirtualList<Item>({
       ref={listRef}
       data={items}
       keyExtractor={getKey}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={
         header ? (

@@ -1,5 +1,6 @@
 import { buildPost, buildSet, buildTags, getTimestamp } from '@test/builders'
 import {
+  expectNoText,
   expectText,
   getLabels,
   getShownTags,
@@ -29,6 +30,11 @@ test('without posts, every tag is leftover', async () => {
 test('a tag from a post without a set names "No set"', async () => {
   await openEchoCut([buildPostAt(1, ['#b'])])
   expectText('In 1 post · last with No set')
+})
+
+test('shows no score and no density advice', async () => {
+  await openEchoCut([buildPostAt(1, ['#b'])])
+  expectNoText(/%|score|advisory/i)
 })
 
 test('a kept tag returns to its original index', async () => {

@@ -51,6 +51,14 @@ test('a search without a match offers all sets again', async () => {
   expect(getLibraryNames()).toEqual(['Bread'])
 })
 
+test('a late layout event of a row that a search removed is ignored', async () => {
+  await renderApp({ sets: [bread, coffee] })
+  const cells = screen.container.queryAll(({ props }) => props.onLayout && props.style?.top > 0)
+  const { onLayout } = cells[0].props
+  await fillField('Search sets and tags', 'latte')
+  expect(() => onLayout({ nativeEvent: { layout: { width: 1, height: 1 } } })).not.toThrow()
+})
+
 test('Copy joins the tags with spaces and confirms it', async () => {
   const device = await renderApp({ sets: [bread] })
   await press('Copy Bread')

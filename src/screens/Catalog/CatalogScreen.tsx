@@ -17,9 +17,13 @@ import { useToast } from '@app/hooks/useToast'
 import { searchCatalog } from '@app/lib/catalog'
 import { formatCount } from '@app/lib/text'
 import { addTagToSet, removeTagFromSet } from '@app/modules/setThunks'
+import sumBy from 'lodash/sumBy'
 import xor from 'lodash/xor'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { CategoryRow } from './CategoryRow'
+
+/** A search that matches more tags than this lists its categories collapsed. */
+const MAX_EXPANDED_TAG_COUNT = 60
 
 const FULL_SET_MESSAGE = `This set is full: it holds up to ${MAX_TAGS_PER_SET} tags.`
 
@@ -34,11 +38,13 @@ export function CatalogScreen(): ReactElement {
   const targetSet = useSet(targetSetId)
   // `tag` is the tag whose tap opened the picker.
   const [picker, setPicker] = useState<{ tag?: string } | null>(null)
-  // The categories that differ from the default: collapsed, or expanded during a search.
+  // The categories that the user has toggled away from `startsExpanded`.
   const [toggledIds, setToggledIds] = useState<string[]>([])
   const [typedQuery, setTypedQuery] = useState('')
-  const query = useDeferredValue(typedQuery).trim()
+  const query = typedQuery.trim()
   const categories = useMemo(() => searchCatalog(catalog, query), [query])
+
+  const startsExpanded = sumBy(categories, ({ tags }) => tags.length) <= MAX_EXPANDED_TAG_COUNT
 
   const changeQuery = (text: string): void => {
     setTypedQuery(text)
@@ -109,7 +115,7 @@ export function CatalogScreen(): ReactElement {
         renderRow={category => (
           <CategoryRow
             category={category}
-            isExpanded={toggledIds.includes(category.id) !== (query !== '')}
+            isExpanded={toggledIds.includes(category.id) !== startsExpanded}
             targetTags={targetSet?.tags ?? []}
             onToggle={() => setToggledIds(xor(toggledIds, [category.id]))}
             onTagPress={handleTagPress}

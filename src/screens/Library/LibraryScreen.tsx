@@ -10,7 +10,7 @@ import { useSetActions } from '@app/hooks/useSetActions'
 import { searchLibrary, type LibraryFilter } from '@app/lib/librarySearch'
 import { getLastUsedBySetId } from '@app/lib/usage'
 import { selectPosts, selectSortedSets } from '@app/modules/selectors'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { EmptyLibrary } from './EmptyLibrary'
 import { ExportReminderCard } from './ExportReminderCard'
 import { LibraryRow } from './LibraryRow'
@@ -39,7 +39,7 @@ export function LibraryScreen(): ReactElement {
   const { openNewSet } = useSetActions()
   const [typedQuery, setTypedQuery] = useState('')
   const [filter, setFilter] = useState<LibraryFilter>('all')
-  const query = useDeferredValue(typedQuery).trim()
+  const query = typedQuery.trim()
   const matches = useMemo(() => searchLibrary(sets, query, filter), [sets, query, filter])
   const lastUsedBySetId = useMemo(() => getLastUsedBySetId(posts, clock.now), [posts, clock.now])
 

@@ -13,7 +13,7 @@ import { listTagUsages, searchTagUsages, sortTagUsages, type TagOrder } from '@a
 import { runTaskAsync } from '@app/lib/task'
 import { formatCount } from '@app/lib/text'
 import { selectPostsNewestFirst, selectSets } from '@app/modules/selectors'
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { TagUsageRow } from './TagUsageRow'
 
 const ORDER_LABELS: Record<TagOrder, string> = {
@@ -38,8 +38,7 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
     useCallback(options => runTaskAsync(listTagUsages(posts, sets), options), [posts, sets]),
   )
   const [order, setOrder] = useState<TagOrder>('postCount')
-  const [typedQuery, setTypedQuery] = useState('')
-  const query = useDeferredValue(typedQuery)
+  const [query, setQuery] = useState('')
   const sortedUsages = useMemo(
     () => sortTagUsages(allUsages ?? [], order, now),
     [allUsages, order, now],
@@ -61,9 +60,7 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
     if (!allUsages)
       return progress ? <ProgressCard label="Counting tags" progress={progress} /> : undefined
     if (query)
-      return (
-        <NoMatches message="None of your tags has that in it." onReset={() => setTypedQuery('')} />
-      )
+      return <NoMatches message="None of your tags has that in it." onReset={() => setQuery('')} />
     return (
       <EmptyState
         illustration="pound"
@@ -82,7 +79,7 @@ export function TagUsagesView({ viewSwitch }: { viewSwitch: ReactElement }): Rea
       header={
         <>
           {viewSwitch}
-          <SearchField label="Search tags" value={typedQuery} onChange={setTypedQuery} />
+          <SearchField label="Search tags" value={query} onChange={setQuery} />
           <FilterChipRow>
             <FilterChip
               role="button"

@@ -8,7 +8,7 @@ import type { TagSet } from '@app/lib/models'
 import type { RedundantPair } from '@app/lib/redundancy'
 import { foldCase, formatCount } from '@app/lib/text'
 import { selectSets } from '@app/modules/selectors'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { PairCard } from './PairCard'
 
 /** The list lays out every item that it is given, and a scan can find 499,500 pairs. */
@@ -36,9 +36,8 @@ function findPairs(
 
 export function PairList({ pairs }: { pairs: RedundantPair[] }): ReactElement {
   const sets = useAppSelector(selectSets)
-  const [typedQuery, setTypedQuery] = useState('')
+  const [query, setQuery] = useState('')
   const [shownCount, setShownCount] = useState(PAGE_SIZE)
-  const query = useDeferredValue(typedQuery)
   const shownPairs = useMemo(
     () => findPairs(pairs, sets, query, shownCount),
     [pairs, sets, query, shownCount],
@@ -51,11 +50,7 @@ export function PairList({ pairs }: { pairs: RedundantPair[] }): ReactElement {
       header={
         <>
           {pairs.length >= MIN_SEARCHABLE_PAIR_COUNT && (
-            <SearchField
-              label="Find a set in the results"
-              value={typedQuery}
-              onChange={setTypedQuery}
-            />
+            <SearchField label="Find a set in the results" value={query} onChange={setQuery} />
           )}
           <SectionHeader
             title={formatCount(pairs.length, 'pair')}
@@ -64,7 +59,7 @@ export function PairList({ pairs }: { pairs: RedundantPair[] }): ReactElement {
         </>
       }
       emptyState={
-        <NoMatches message="No pair has a set with that name." onReset={() => setTypedQuery('')} />
+        <NoMatches message="No pair has a set with that name." onReset={() => setQuery('')} />
       }
       onEndReached={() => setShownCount(shownPairs.length + PAGE_SIZE)}
     />
