@@ -4,7 +4,9 @@ import { createRequire } from 'node:module'
 import { connect } from 'node:net'
 
 const port = process.env.PORT ?? '8081'
-const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli')
+const require = createRequire(import.meta.url)
+const expoCliPath = require.resolve('expo/bin/cli')
+const polyfillPath = require.resolve('./promiseWithResolvers.cjs')
 // Expo prints its QR code and key commands just after it starts to listen.
 const BANNER_DELAY_MS = 2_000
 
@@ -21,7 +23,16 @@ function printAddressWhenListening() {
 
 const server = spawn(
   process.execPath,
-  [expoCliPath, 'start', '--offline', '--port', port, ...process.argv.slice(2)],
+  [
+    '--require',
+    polyfillPath,
+    expoCliPath,
+    'start',
+    '--offline',
+    '--port',
+    port,
+    ...process.argv.slice(2),
+  ],
   {
     stdio: 'inherit',
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_FOLDER: 'dev/public' },
