@@ -1,3 +1,4 @@
+import { MIN_TOUCH_SIZE } from '@app/constants/layout'
 import { useColors } from '@app/hooks/useColors'
 import { useDevice } from '@app/hooks/useDevice'
 import { addMonths } from '@app/lib/calendar'
@@ -101,6 +102,7 @@ export function CalendarSheet({
         current={monthDate}
         firstDay={firstWeekday}
         hideExtraDays
+        style={styles.calendar}
         theme={{ calendarBackground: surface, weekVerticalMargin: 0 }}
         customHeader={() => <WeekdayNames firstWeekday={firstWeekday} />}
         dayComponent={({ date }: { date?: DateData }) =>
@@ -132,6 +134,8 @@ function WeekdayNames({ firstWeekday }: { firstWeekday: number }): ReactElement 
 
 const styles = StyleSheet.create({
   monthRow: { justifyContent: 'space-between', paddingHorizontal: 8 },
+  // Room for the weekday names and six weeks, so that the arrows stay put from month to month.
+  calendar: { minHeight: 7 * MIN_TOUCH_SIZE },
   weekdays: { paddingVertical: 8 },
   weekday: { flex: 1, textAlign: 'center' },
   day: { alignItems: 'center' },
