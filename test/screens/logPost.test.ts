@@ -100,6 +100,13 @@ test('hour 24 is the start of the same date', async () => {
   expect((await savePost(device)).postedAt).toBe(new Date(2027, 0, 13).toISOString())
 })
 
+test('a 12-hour clock switches between PM and AM', async () => {
+  const device = await renderApp({ sets: [bread] })
+  device.uses24HourClock = () => false
+  await pressInOrder(/^Bread, /, 'Log use', 'Time: 12:00 PM', 'AM', 'Set time')
+  expect((await savePost(device)).postedAt).toBe(new Date(2027, 0, 13).toISOString())
+})
+
 test('a future date is marked', async () => {
   await openLogUse()
   await press('Date: Today')
