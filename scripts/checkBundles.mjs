@@ -30,7 +30,7 @@ for (const platform of ['ios', 'android']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle)
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))
   const byteCount = statSync(bundlePath).size
-  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)}  MB from ${sources.length} files`)
+  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB from ${sources.length} files`)
 
   assert(
     sources.some(source => /^\/?src\/store\.ts$/.test(source)),
