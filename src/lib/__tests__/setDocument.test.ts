@@ -85,6 +85,10 @@ test('reports the lines that it did not use', () => {
   ).toEqual(['Title', 'Ask about #ads on Monday.'])
 })
 
+test('reports the cells of a table without a header that it did not use', () => {
+  expect(parseSetDocument('Birds,#heron,wren\nInsects,#moth,#beetle').unusedLines).toEqual(['wren'])
+})
+
 test('reports invalid tokens with their set', () => {
   expect(parseSetDocument('Birds\n#wren #2027').sets[0].invalidTokens).toEqual([
     { token: '#2027', reason: 'digitsOnly' },

@@ -76,8 +76,10 @@ export function* readTable(rows: Rows, layout: TableLayout): Task<RawDocument> {
     const tagTexts = row.filter((cell, index) => cell && layout.isTagCell(cell, index))
     // An empty name cell continues the set above, as a merged spreadsheet cell does.
     const name = row[layout.nameIndex] || (sets.at(-1)?.name ?? '')
-    if (tagTexts.length > 0) sets.push({ name, tagTexts, notes: row[layout.notesIndex] })
-    else unusedLines.push(joinCells(row))
+    if (tagTexts.length === 0) return void unusedLines.push(joinCells(row))
+    sets.push({ name, tagTexts, notes: row[layout.notesIndex] })
+    // Without a header, nothing says that the other cells are not tags.
+    if (layout.headerIndex === -1) unusedLines.push(joinCells(difference(row, [name], tagTexts)))
   }
   yield* mapWithProgress(bodyRows, readRow, [0, 0.3])
   return { sets: groupSetsByName(sets), unusedLines }
