@@ -39,6 +39,15 @@ export const POSTING_SCENES: Scene[] = [
     reach: preview => preview.tap('Echo Cut Variant 1'),
   },
   {
+    name: 'set-deleted',
+    query: SAMPLE,
+    reach: async preview => {
+      await preview.tapInOrder(/^Sourdough, /, 'Duplicate', 'Echo Cut', /^Change set/)
+      await preview.tap(/^Sourdough copy/, 'radio')
+      await preview.tapInOrder('Open', 'Delete', 'Delete set')
+    },
+  },
+  {
     name: 'set-picker',
     query: SAMPLE,
     reach: preview => preview.tapInOrder('Echo Cut Sourdough', /^Change set/),

@@ -91,6 +91,31 @@ export const TOOL_SCENES: Scene[] = [
     },
   },
   {
+    name: 'scan-cancelled',
+    query: 'data=similar',
+    reach: async preview => {
+      await preview.openTab('Tools')
+      // Cancels from inside the page, because the scan could finish before Playwright's click.
+      await preview.page.evaluate(() => {
+        const cancelScan = () =>
+          document.querySelector<HTMLElement>('[aria-label="Cancel"]')?.click()
+        new MutationObserver(cancelScan).observe(document.body, { childList: true, subtree: true })
+      })
+      await preview.tap(/^Redundancy scan/)
+      await preview.getControl('Start scan').waitFor()
+    },
+  },
+  {
+    name: 'scan-no-repeats',
+    query: EXTREME,
+    reach: async preview => {
+      await preview.fill('Search sets and tags', 'Weekend')
+      await preview.tapInOrder(/^More actions for Weekend/, 'Delete', 'Delete set')
+      await preview.openTab('Tools')
+      await preview.tap(/^Redundancy scan/)
+    },
+  },
+  {
     name: 'scan-limits',
     query: 'data=similar',
     reach: async preview => {

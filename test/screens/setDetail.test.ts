@@ -53,6 +53,14 @@ test('"See all" opens History filtered by this set', async () => {
   expect(getLabels(/^Filter by set/)).toEqual(['Filter by set: Bread'])
 })
 
+test('Echo Cut says so if its set was deleted on a screen above it', async () => {
+  await openSet()
+  await pressInOrder('Duplicate', 'Echo Cut', /^Change set/)
+  await press(/^Bread copy/, 'radio')
+  await pressInOrder('Open', 'Delete', 'Delete set')
+  expectText('Set deleted')
+})
+
 test('Delete returns to the Library', async () => {
   await openSet()
   await pressInOrder('Delete', 'Delete set')

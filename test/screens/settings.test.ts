@@ -10,6 +10,7 @@ import {
   renderApp,
 } from '@test/renderApp'
 import { screen, waitFor } from '@testing-library/react-native'
+import times from 'lodash/times'
 
 const set = buildSet({ name: 'Bread' })
 
@@ -88,6 +89,14 @@ describe('export', () => {
     await pressInOrder('Settings', /^Export a backup/)
     expect(await screen.findByText('Couldn’t export; try again')).toBeOnTheScreen()
     expectText('No export yet')
+  })
+
+  test('warns if the backup is too large to import', async () => {
+    // A control character takes 6 bytes of JSON, so these notes add up to over 100 MB.
+    const note = '\u0001'.repeat(2_000)
+    await renderApp({ posts: times(8_400, () => buildPost({ note })) })
+    await pressInOrder('Settings', /^Export a backup/)
+    expect(await screen.findByText(/^This backup is over 100 MB/)).toBeOnTheScreen()
   })
 
   test('shares the history as CSV', async () => {
